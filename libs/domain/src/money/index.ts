@@ -1,0 +1,3 @@
+export { CURRENCY_CODES } from './currencies';
+export * from './formatAmount';
+export * from './parseLocalizedAmount';

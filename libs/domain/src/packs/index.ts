@@ -1,0 +1,4 @@
+export function findPackItemId(templateId: string | undefined): string | undefined {
+  void templateId;
+  return undefined;
+}

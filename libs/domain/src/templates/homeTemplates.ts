@@ -1,0 +1,107 @@
+import type { CardTemplate } from './cardTemplate';
+import {
+  BRAND,
+  defineChoice,
+  defineField,
+  defineKeyDate,
+  markRequired,
+  MODEL,
+  NEXT_SERVICE_DATE,
+  PRICE,
+  PROVIDER,
+  PURCHASE_DATE,
+  SERIAL_NUMBER,
+  WARRANTY_END_DATE,
+} from './commonFields';
+
+export const HOME_TEMPLATES: readonly CardTemplate[] = [
+  {
+    id: 'appliance',
+    name: 'Appliance',
+    categoryId: 'home',
+    icon: 'washing-machine',
+    titleExample: 'Dishwasher',
+    fields: [
+      BRAND,
+      markRequired(MODEL),
+      markRequired(SERIAL_NUMBER),
+      PURCHASE_DATE,
+      PRICE,
+      WARRANTY_END_DATE,
+    ],
+    termMonths: 24,
+  },
+  {
+    id: 'boiler',
+    name: 'Boiler',
+    categoryId: 'home',
+    icon: 'flame',
+    fields: [
+      markRequired(MODEL),
+      markRequired(SERIAL_NUMBER),
+      markRequired(NEXT_SERVICE_DATE),
+      defineField('engineer', 'Serviced by'),
+      WARRANTY_END_DATE,
+    ],
+    termMonths: 12,
+  },
+  {
+    id: 'router',
+    name: 'Wi-Fi router',
+    categoryId: 'home',
+    icon: 'wifi',
+    fields: [
+      markRequired(defineField('networkName', 'Network name')),
+      markRequired(MODEL),
+      SERIAL_NUMBER,
+      PROVIDER,
+    ],
+  },
+  {
+    id: 'smokeAlarm',
+    name: 'Smoke alarm',
+    categoryId: 'home',
+    icon: 'alarm-smoke',
+    fields: [
+      markRequired(defineField('location', 'Location')),
+      defineField('batteryType', 'Battery type'),
+      markRequired(defineKeyDate('replacementDate', 'Replace by')),
+    ],
+    termMonths: 120,
+  },
+  {
+    id: 'meter',
+    name: 'Meter and shut-off',
+    categoryId: 'home',
+    icon: 'gauge',
+    fields: [
+      defineChoice('utility', 'Utility', ['Electricity', 'Gas', 'Water', 'Heat']),
+      markRequired(defineField('meterNumber', 'Meter number', 'serial')),
+      markRequired(defineField('shutOffLocation', 'Where to turn it off')),
+    ],
+  },
+  {
+    id: 'paint',
+    name: 'Paint colour',
+    categoryId: 'home',
+    icon: 'paint-roller',
+    fields: [
+      markRequired(defineField('room', 'Room')),
+      markRequired(defineField('colour', 'Colour')),
+      BRAND,
+      defineChoice('finish', 'Finish', ['Matt', 'Eggshell', 'Satin', 'Gloss']),
+    ],
+  },
+  {
+    id: 'roomMeasurements',
+    name: 'Room or window size',
+    categoryId: 'home',
+    icon: 'ruler',
+    titleExample: 'Bedroom window',
+    fields: [
+      markRequired(defineField('width', 'Width')),
+      markRequired(defineField('height', 'Height')),
+      defineField('depth', 'Depth'),
+    ],
+  },
+];

@@ -1,0 +1,107 @@
+import type { CardTemplate } from './cardTemplate';
+import {
+  BIRTH_DATE,
+  defineField,
+  EXPIRY_DATE,
+  FULL_NAME,
+  ISSUING_COUNTRY,
+  markRequired,
+  RENEWAL_DATE,
+} from './commonFields';
+
+export const IDENTITY_TEMPLATES: readonly CardTemplate[] = [
+  {
+    id: 'passport',
+    name: 'Passport',
+    categoryId: 'ids',
+    icon: 'book-user',
+    fields: [
+      markRequired(defineField('documentNumber', 'Passport number', 'serial')),
+      FULL_NAME,
+      ISSUING_COUNTRY,
+      BIRTH_DATE,
+      markRequired(EXPIRY_DATE),
+    ],
+    leadDays: { expiryDate: 270 },
+    termMonths: 120,
+  },
+  {
+    id: 'idCard',
+    name: 'ID card',
+    categoryId: 'ids',
+    icon: 'id-card',
+    fields: [
+      markRequired(defineField('documentNumber', 'ID number', 'serial')),
+      FULL_NAME,
+      ISSUING_COUNTRY,
+      BIRTH_DATE,
+      markRequired(EXPIRY_DATE),
+    ],
+    leadDays: { expiryDate: 90 },
+    termMonths: 120,
+  },
+  {
+    id: 'drivingLicence',
+    name: 'Driving licence',
+    categoryId: 'ids',
+    icon: 'car-front',
+    fields: [
+      markRequired(defineField('documentNumber', 'Licence number', 'serial')),
+      FULL_NAME,
+      defineField('vehicleClasses', 'Vehicle classes'),
+      BIRTH_DATE,
+      markRequired(EXPIRY_DATE),
+    ],
+    leadDays: { expiryDate: 60 },
+    termMonths: 120,
+  },
+  {
+    id: 'healthCard',
+    name: 'Health card',
+    categoryId: 'ids',
+    icon: 'heart-pulse',
+    fields: [
+      markRequired(defineField('documentNumber', 'Card number', 'serial')),
+      markRequired(FULL_NAME),
+      EXPIRY_DATE,
+    ],
+    leadDays: { expiryDate: 60 },
+    termMonths: 60,
+  },
+  {
+    id: 'taxNumber',
+    name: 'Tax or social security number',
+    categoryId: 'ids',
+    icon: 'landmark',
+    fields: [
+      markRequired(defineField('documentNumber', 'Number', 'serial')),
+      markRequired(FULL_NAME),
+    ],
+  },
+  {
+    id: 'residencePermit',
+    name: 'Residence permit',
+    categoryId: 'ids',
+    icon: 'stamp',
+    fields: [
+      markRequired(defineField('documentNumber', 'Permit number', 'serial')),
+      FULL_NAME,
+      ISSUING_COUNTRY,
+      markRequired(EXPIRY_DATE),
+    ],
+    leadDays: { expiryDate: 120 },
+  },
+  {
+    id: 'membership',
+    name: 'Membership',
+    categoryId: 'ids',
+    icon: 'ticket',
+    titleExample: 'Library card',
+    fields: [
+      defineField('organisation', 'Organisation'),
+      markRequired(defineField('memberNumber', 'Member number', 'serial')),
+      RENEWAL_DATE,
+    ],
+    termMonths: 12,
+  },
+];

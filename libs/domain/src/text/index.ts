@@ -1,0 +1,3 @@
+export * from './compareStrings';
+export * from './foldText';
+export * from './formatCount';
