@@ -1,0 +1,5 @@
+import type { CaptureServices, CaptureViews } from '@holdall/services';
+
+export function createCaptureServices(): CaptureServices & CaptureViews {
+  return {};
+}

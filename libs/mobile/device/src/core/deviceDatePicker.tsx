@@ -1,0 +1,40 @@
+import { toCalendarDate, toLocalInstant } from '@holdall/domain';
+import type { DatePicker, DatePickerProps } from '@holdall/services';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+function InlineDatePicker(props: DatePickerProps): ReactElement {
+  return (
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      value={toLocalInstant(props.date)}
+      minimumDate={toLocalInstant(props.minimumDate)}
+      maximumDate={toLocalInstant(props.maximumDate)}
+      themeVariant={props.colorScheme}
+      accentColor={props.accentColor}
+      onValueChange={(_event, instant) => props.onChange(toCalendarDate(instant))}
+    />
+  );
+}
+
+function DialogDatePicker(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: toLocalInstant(props.date),
+      minimumDate: toLocalInstant(props.minimumDate),
+      maximumDate: toLocalInstant(props.maximumDate),
+      onValueChange: (_event, instant) => props.onChange(toCalendarDate(instant)),
+      onDismiss: props.onDismiss,
+    });
+  });
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+export const deviceDatePicker: DatePicker =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', View: DialogDatePicker }
+    : { presentation: 'inline', View: InlineDatePicker };

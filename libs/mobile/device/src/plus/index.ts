@@ -1,0 +1,5 @@
+import type { PlusServices } from '@holdall/services';
+
+export function createPlusServices(): PlusServices {
+  return {};
+}

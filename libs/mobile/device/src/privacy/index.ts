@@ -1,0 +1,5 @@
+import type { PrivacyServices } from '@holdall/services';
+
+export function createPrivacyServices(): PrivacyServices {
+  return {};
+}

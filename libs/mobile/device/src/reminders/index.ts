@@ -1,0 +1,5 @@
+import type { ReminderServices } from '@holdall/services';
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

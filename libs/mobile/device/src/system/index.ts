@@ -1,0 +1,5 @@
+import type { SystemServices } from '@holdall/services';
+
+export function createSystemServices(): SystemServices {
+  return {};
+}

@@ -1,0 +1,2 @@
+export type CaptureServices = object;
+export type CaptureViews = object;
