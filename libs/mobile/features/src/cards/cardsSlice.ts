@@ -1,0 +1,45 @@
+import { OTHER_CATEGORY, type CardSummary } from '@holdall/domain';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
+import { replaceVault } from '../app/actions';
+import { removeCategory } from '../categories/categoriesSlice';
+
+// The reducers build plain arrays and freeze them shallowly. Immer would otherwise create a proxy
+// for every card on each change, and deep-freeze every field at launch.
+
+export const cardsSlice = createSlice({
+  name: 'cards',
+  initialState: [] as CardSummary[],
+  reducers: {
+    upsertCards(state, action: PayloadAction<CardSummary[]>) {
+      const changedIds = new Set(action.payload.map((card) => card.id));
+      return freeze([
+        ...original(state).filter((card) => !changedIds.has(card.id)),
+        ...action.payload,
+      ]);
+    },
+    patchCards(state, action: PayloadAction<{ cardIds: string[]; changes: Partial<CardSummary> }>) {
+      const changedIds = new Set(action.payload.cardIds);
+      return freeze(
+        original(state).map((card) =>
+          changedIds.has(card.id) ? { ...card, ...action.payload.changes } : card,
+        ),
+      );
+    },
+    removeCards(state, action: PayloadAction<string[]>) {
+      const removedIds = new Set(action.payload);
+      return freeze(original(state).filter((card) => !removedIds.has(card.id)));
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(replaceVault, (_state, action) => freeze(action.payload.cards))
+      .addCase(removeCategory, (state, action) =>
+        freeze(
+          original(state).map((card) =>
+            card.categoryId === action.payload ? { ...card, categoryId: OTHER_CATEGORY.id } : card,
+          ),
+        ),
+      ),
+});
+
+export const { upsertCards, patchCards, removeCards } = cardsSlice.actions;

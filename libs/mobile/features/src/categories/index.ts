@@ -1,0 +1,2 @@
+export { selectCategories, selectCategoryById, selectCustomCategories } from './categoriesSlice';
+export * from './categoryThunks';

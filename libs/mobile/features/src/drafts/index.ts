@@ -1,0 +1,2 @@
+export { selectDraftById, selectDrafts } from './draftsSlice';
+export * from './draftThunks';

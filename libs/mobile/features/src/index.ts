@@ -1,0 +1,17 @@
+export * from './app';
+export * from './backup';
+export * from './capture';
+export * from './cards';
+export * from './categories';
+export * from './drafts';
+export * from './packs';
+export * from './plus';
+export * from './privacy';
+export * from './reminders';
+export * from './scan';
+export * from './search';
+export { selectSettings, updateSettings } from './settings/settings';
+export * from './store/createAppStore';
+export * from './store/hooks';
+export * from './store/types';
+export * from './system';

@@ -1,0 +1,1 @@
+export { PERSISTED_ENTITLEMENT, selectPlan } from './entitlementSlice';

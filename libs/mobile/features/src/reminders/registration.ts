@@ -1,0 +1,7 @@
+import type { FeatureContext } from '../store/types';
+
+export const reminderReducers = {};
+
+export function startReminders(context: FeatureContext): void {
+  void context;
+}
