@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useScreenScrollProps } from '../layout/ScreenLayout';
+import type { ColorName } from '../theme/colors';
+import { GUTTER, SPACING } from '../theme/dimensions';
+import { ListGroup } from './ListGroup';
+import { SectionHeading } from './SectionHeading';
+
+export interface GroupedListSection<Item> {
+  /** Unique in the list. */
+  title: string;
+  items: readonly Item[];
+  count?: number;
+  color?: ColorName;
+}
+
+interface GroupedListProps<Item> {
+  /** Memoize it. A section without items is not rendered. */
+  sections: readonly GroupedListSection<Item>[];
+  getItemKey: (item: Item) => string;
+  /** Row components are recycled, so they must not keep per-item state. */
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyView?: ReactElement;
+  onEndReached?: () => void;
+}
+
+type Row<Item> =
+  | { type: 'heading'; section: GroupedListSection<Item> }
+  | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean };
+
+function listSectionRows<Item>(section: GroupedListSection<Item>): Row<Item>[] {
+  const lastIndex = section.items.length - 1;
+  const itemRows = section.items.map((item, index): Row<Item> => ({
+    type: 'item',
+    item,
+    isFirst: index === 0,
+    isLast: index === lastIndex,
+  }));
+  return itemRows.length === 0 ? [] : [{ type: 'heading', section }, ...itemRows];
+}
+
+/** A screen's virtualised body: headed groups of ListItem rows. */
+export function GroupedList<Item>({
+  sections,
+  getItemKey,
+  renderItem,
+  header,
+  footer,
+  emptyView,
+  onEndReached,
+}: GroupedListProps<Item>): ReactElement {
+  const rows = useMemo(() => sections.flatMap(listSectionRows), [sections]);
+
+  function renderRow(row: Row<Item>): ReactElement {
+    if (row.type === 'heading') {
+      const { title, count, color } = row.section;
+      return <SectionHeading title={title} count={count} color={color} style={styles.heading} />;
+    }
+    return (
+      <ListGroup isFirst={row.isFirst} isLast={row.isLast}>
+        {renderItem(row.item)}
+      </ListGroup>
+    );
+  }
+
+  return (
+    <FlashList
+      {...useScreenScrollProps()}
+      data={rows}
+      keyExtractor={(row) => (row.type === 'heading' ? row.section.title : getItemKey(row.item))}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => renderRow(item)}
+      // With the default, a row inserted at the top stays above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyView}
+      contentContainerStyle={styles.content}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xl },
+  heading: { paddingTop: 20 },
+});

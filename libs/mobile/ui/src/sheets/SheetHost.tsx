@@ -1,0 +1,66 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>> | undefined>(undefined);
+const IsHostFocusedContext = createContext(true);
+
+interface SheetHostProps {
+  /** False while another screen covers this one. */
+  isFocused: boolean;
+  children: ReactNode;
+}
+
+/**
+ * Renders a screen's sheets above it, and hides the screen from screen readers meanwhile. Sheets
+ * are views and not native modals, so a pushed screen and the lock screen both cover them.
+ */
+export function SheetHost({ isFocused, children }: SheetHostProps): ReactElement {
+  const [sheetCount, setSheetCount] = useState(0);
+  return (
+    <SetSheetCountContext value={setSheetCount}>
+      <IsHostFocusedContext value={isFocused}>
+        <Portal.Host>
+          <View aria-hidden={sheetCount > 0} style={styles.screen}>
+            {children}
+          </View>
+        </Portal.Host>
+      </IsHostFocusedContext>
+    </SetSheetCountContext>
+  );
+}
+
+/** Registers an open sheet with its host, and routes Android's back button to `onBackPress`. */
+export function useSheetRegistration(onBackPress: () => void): void {
+  const setSheetCount = use(SetSheetCountContext);
+  const isHostFocused = use(IsHostFocusedContext);
+  const handleBackPress = useEffectEvent(onBackPress);
+
+  useEffect(() => {
+    setSheetCount?.((count) => count + 1);
+    return () => setSheetCount?.((count) => count - 1);
+  }, [setSheetCount]);
+
+  useEffect(() => {
+    if (!isHostFocused || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isHostFocused]);
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
