@@ -1,0 +1,12 @@
+import type { Services } from '@holdall/services';
+import { createContext, use } from 'react';
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices requires a ServicesContext ancestor');
+  }
+  return services;
+}

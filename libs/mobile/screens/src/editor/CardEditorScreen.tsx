@@ -1,0 +1,89 @@
+import { buildCardFormSchema, type CardDraft } from '@holdall/domain';
+import { selectLocale, useAppSelector } from '@holdall/features';
+import {
+  AlertBanner,
+  ConfirmationSheet,
+  GUTTER,
+  HeaderAction,
+  ScreenHeader,
+  ScreenLayout,
+  ScreenScrollView,
+  SPACING,
+} from '@holdall/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useCloseScreen } from '../navigation/BackAction';
+import { CategoryInput } from './CategoryInput';
+import { FieldList } from './FieldList';
+import { NotesInput } from './NotesInput';
+import { TitleInput } from './TitleInput';
+import { useEditorSession } from './useEditorSession';
+
+interface CardEditorParams {
+  draft: CardDraft;
+  focusFieldKey?: string;
+}
+
+function CardEditor({ draft, focusFieldKey }: CardEditorParams): ReactElement {
+  const closeScreen = useCloseScreen();
+  const locale = useAppSelector(selectLocale);
+  const resolver = useMemo(() => zodResolver(buildCardFormSchema(locale)), [locale]);
+  const form = useForm<CardDraft>({ defaultValues: draft, resolver, mode: 'onTouched' });
+  const session = useEditorSession(form, draft.id);
+
+  return (
+    <FormProvider {...form}>
+      <ScreenLayout>
+        <ScreenHeader
+          variant="bar"
+          title={session.isNewCard ? 'New card' : 'Edit card'}
+          leading={<HeaderAction label="Cancel" onPress={closeScreen} />}
+          trailing={<HeaderAction label="Save" isPrimary onPress={session.submitForm} />}
+        />
+        {session.saveFailure !== undefined && (
+          <View style={styles.banner}>
+            <AlertBanner tone="danger" title="Not saved" message={session.saveFailure} />
+          </View>
+        )}
+        <ScreenScrollView contentStyle={styles.content}>
+          {session.isResumed && (
+            <AlertBanner message="These changes aren’t saved yet. Pick up where you left off." />
+          )}
+          <TitleInput
+            templateId={draft.templateId}
+            autoFocus={draft.title === '' && focusFieldKey === undefined}
+          />
+          <CategoryInput />
+          <FieldList initialFocusKey={focusFieldKey} />
+          <NotesInput />
+        </ScreenScrollView>
+      </ScreenLayout>
+      {session.discardPrompt && (
+        <ConfirmationSheet
+          question={session.isNewCard ? 'Discard this card?' : 'Discard your changes?'}
+          consequence="What you entered here hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          {...session.discardPrompt}
+        />
+      )}
+    </FormProvider>
+  );
+}
+
+export function CardEditorScreen({
+  route,
+}: StaticScreenProps<Readonly<CardEditorParams>>): ReactElement {
+  // Navigating to the open editor replaces its params. The key then starts a new form, and the
+  // previous one stores its draft as it unmounts.
+  return <CardEditor key={route.params.draft.id} {...route.params} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: GUTTER, paddingTop: SPACING.md },
+  content: { gap: SPACING.lg, paddingTop: SPACING.lg },
+});

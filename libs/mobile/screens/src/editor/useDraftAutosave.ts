@@ -1,0 +1,72 @@
+import { cardDraftSchema, type CardDraft } from '@holdall/domain';
+import {
+  reportFailure,
+  selectLifecycleState,
+  storeDraft,
+  useAppDispatch,
+  useAppSelector,
+} from '@holdall/features';
+import { useCallback, useEffect, useRef } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+const AUTOSAVE_INTERVAL_MS = 500;
+
+interface DraftAutosave {
+  /** Stores the form's current values at once. */
+  flushDraft: () => void;
+  /** Call it once the card is saved or discarded; the blur that follows still changes the form. */
+  stopAutosave: () => void;
+}
+
+/** Stores the form as a draft while it changes, so that it survives the process being killed. */
+export function useDraftAutosave({
+  getValues,
+  subscribe,
+}: UseFormReturn<CardDraft>): DraftAutosave {
+  const dispatch = useAppDispatch();
+  const lifecycleState = useAppSelector(selectLifecycleState);
+  const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isStoppedRef = useRef(false);
+
+  function stopAutosave(): void {
+    isStoppedRef.current = true;
+  }
+
+  const flushDraft = useCallback(() => {
+    clearTimeout(timeoutRef.current);
+    timeoutRef.current = undefined;
+    if (isStoppedRef.current) {
+      return;
+    }
+    // Parsing makes a deep copy: the form mutates its values, and the store freezes what it gets.
+    const draft = cardDraftSchema.parse(getValues());
+    dispatch(storeDraft(draft)).catch((error) => dispatch(reportFailure('saveDraft', error)));
+  }, [stopAutosave, dispatch, getValues]);
+
+  useEffect(() => {
+    let previousJson = JSON.stringify(getValues());
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        // The form also notifies when inputs mount, without a change.
+        const json = JSON.stringify(values);
+        if (json !== previousJson) {
+          previousJson = json;
+          timeoutRef.current ??= setTimeout(flushDraft, AUTOSAVE_INTERVAL_MS);
+        }
+      },
+    });
+  }, [flushDraft, getValues, subscribe]);
+
+  // Timers stop in the background, so a lifecycle change or an unmount ends the wait.
+  useEffect(
+    () => () => {
+      if (timeoutRef.current !== undefined) {
+        flushDraft();
+      }
+    },
+    [flushDraft, lifecycleState],
+  );
+
+  return { flushDraft, stopAutosave };
+}

@@ -1,0 +1,111 @@
+import type { CardDraft } from '@holdall/domain';
+import {
+  discardDraft,
+  saveCard,
+  selectCardById,
+  selectDraftById,
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  type SaveCardResult,
+} from '@holdall/features';
+import {
+  StackActions,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useServices } from '../common/services';
+import { useAsyncAction } from '../common/useAsyncAction';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useUpgradeRequest } from '../plus/useUpgradeRequest';
+import { useDraftAutosave } from './useDraftAutosave';
+
+interface EditorSession {
+  isNewCard: boolean;
+  /** True when the editor opened on a stored draft. */
+  isResumed: boolean;
+  saveFailure: string | undefined;
+  submitForm: () => void;
+  /** Defined while the user is asked whether to leave an edited form. */
+  discardPrompt: { onConfirm: () => void; onCancel: () => void } | undefined;
+}
+
+/** The two ways out of the editor: saving, and leaving with a confirmation. */
+export function useEditorSession(form: UseFormReturn<CardDraft>, cardId: string): EditorSession {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  const requestUpgrade = useUpgradeRequest();
+  const { haptics } = useServices();
+  const { flushDraft, stopAutosave } = useDraftAutosave(form);
+  const hasStoredDraft = useAppSelector((state) => selectDraftById(state, cardId) !== undefined);
+  const [isResumed] = useState(hasStoredDraft);
+  const [isNewCard] = useState(() => selectCardById(store.getState(), cardId) === undefined);
+  const [saveFailure, setSaveFailure] = useState<string>();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const isExitAllowedRef = useRef(false);
+
+  usePreventRemove(form.formState.isDirty || hasStoredDraft, ({ data }) => {
+    if (isExitAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  function exitEditor(action: NavigationAction): void {
+    stopAutosave();
+    isExitAllowedRef.current = true;
+    navigation.dispatch(action);
+  }
+
+  async function saveWithinLimit(validatedDraft: CardDraft): Promise<SaveCardResult> {
+    const result = await dispatch(saveCard(validatedDraft));
+    const isUpgraded = result === 'cardLimitReached' && (await requestUpgrade('cards'));
+    return isUpgraded ? dispatch(saveCard(validatedDraft)) : result;
+  }
+
+  async function saveAndExit(validatedDraft: CardDraft): Promise<void> {
+    setSaveFailure(undefined);
+    // The draft outlives a failed or blocked save; a successful one deletes it.
+    flushDraft();
+    if ((await saveWithinLimit(validatedDraft)) === 'saved') {
+      haptics.playEffect('success');
+      const action = isNewCard
+        ? StackActions.replace('CardDetail', { cardId })
+        : StackActions.pop();
+      exitEditor({ ...action, source: route.key, target: navigation.getState().key });
+    }
+  }
+
+  const [submitForm] = useAsyncAction(
+    {
+      operation: 'saveCard',
+      failureMessage: 'Everything you entered is still here.',
+      onFailure: setSaveFailure,
+    },
+    async () => {
+      if (!isExitAllowedRef.current) {
+        await form.handleSubmit(saveAndExit, () => haptics.playEffect('error'))();
+      }
+    },
+  );
+
+  const [discardAndExit] = useAsyncAction(
+    { operation: 'saveDraft', failureMessage: 'The draft is still in your vault.' },
+    async (action: NavigationAction) => {
+      exitEditor(action);
+      await dispatch(discardDraft(cardId));
+    },
+  );
+
+  const discardPrompt = blockedAction && {
+    onConfirm: () => discardAndExit(blockedAction),
+    onCancel: () => setBlockedAction(undefined),
+  };
+  return { isNewCard, isResumed, saveFailure, submitForm, discardPrompt };
+}

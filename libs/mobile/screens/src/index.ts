@@ -1,0 +1,2 @@
+export { ServicesContext } from './common/services';
+export { AppRoot } from './root/AppRoot';

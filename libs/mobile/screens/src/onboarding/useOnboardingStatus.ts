@@ -1,0 +1,7 @@
+export function useIsOnboardingComplete(): boolean {
+  return true;
+}
+
+export function useIsOnboardingPending(): boolean {
+  return !useIsOnboardingComplete();
+}

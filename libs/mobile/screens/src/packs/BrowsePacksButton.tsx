@@ -1,0 +1,3 @@
+export function BrowsePacksButton(): null {
+  return null;
+}

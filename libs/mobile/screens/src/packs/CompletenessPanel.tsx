@@ -1,0 +1,3 @@
+export function CompletenessPanel(): null {
+  return null;
+}

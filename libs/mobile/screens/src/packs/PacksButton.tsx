@@ -1,0 +1,3 @@
+export function PacksButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SuggestedCards(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { LimitName } from '@holdall/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export function UpgradeScreen(props: StaticScreenProps<{ limitName?: LimitName }>): null {
+  void props;
+  return null;
+}

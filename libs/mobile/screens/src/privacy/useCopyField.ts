@@ -1,0 +1,5 @@
+import type { Field } from '@holdall/domain';
+
+export function useCopyField(): (field: Field) => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function useOverdueReminderCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+export function ScanPanel(props: { onClose: () => void }): null {
+  void props;
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HelpSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SystemSearchItem(): null {
+  return null;
+}
