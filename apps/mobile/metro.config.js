@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const workspaceRoot = path.resolve(__dirname, '../..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [workspaceRoot],
+  // Debug builds request dev/phone/index.bundle, which is outside the project root.
+  server: { unstable_serverRoot: workspaceRoot },
+});
