@@ -41,7 +41,7 @@ export function useDraftAutosave({
     // Parsing makes a deep copy: the form mutates its values, and the store freezes what it gets.
     const draft = cardDraftSchema.parse(getValues());
     dispatch(storeDraft(draft)).catch((error) => dispatch(reportFailure('saveDraft', error)));
-  }, [stopAutosave, dispatch, getValues]);
+  }, [dispatch, getValues]);
 
   useEffect(() => {
     let previousJson = JSON.stringify(getValues());
