@@ -1,1 +1,2 @@
-export {};
+export * from './buildShareText';
+export * from './redactCard';
