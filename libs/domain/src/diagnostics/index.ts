@@ -1,1 +1,2 @@
+export * from './diagnosticLog';
 export * from './failure';
