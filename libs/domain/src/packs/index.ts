@@ -1,4 +1,6 @@
-export function findPackItemId(templateId: string | undefined): string | undefined {
-  void templateId;
-  return undefined;
-}
+export * from './completeness';
+export * from './missingFields';
+export * from './pack';
+export * from './packCatalog';
+export * from './packChoices';
+export * from './suggestions';

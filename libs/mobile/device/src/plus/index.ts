@@ -1,5 +1,7 @@
 import type { PlusServices } from '@holdall/services';
+import NativeBilling from '../specs/NativeBilling';
+import { createStoreBilling } from './storeBilling';
 
 export function createPlusServices(): PlusServices {
-  return {};
+  return { billing: createStoreBilling(NativeBilling) };
 }

@@ -1,1 +1,4 @@
-export {};
+export { completeOnboarding, PERSISTED_ONBOARDING, selectIsOnboardingComplete } from './onboarding';
+export { setPackItemsDismissed, setPacksSelected } from './packChoices';
+export * from './packSelectors';
+export * from './prepareCompletionDraft';

@@ -1,8 +1,10 @@
+import type { PackChoices } from '@holdall/domain';
 import type { Repositories } from '@holdall/storage';
 
-export type PackSnapshot = object;
+export interface PackSnapshot {
+  packChoices: PackChoices;
+}
 
-export async function readPackSnapshot(repositories: Repositories): Promise<PackSnapshot> {
-  void repositories;
-  return {};
+export async function readPackSnapshot({ packRepository }: Repositories): Promise<PackSnapshot> {
+  return { packChoices: await packRepository.getPackChoices() };
 }

@@ -17,3 +17,4 @@ export const entitlementSlice = createSlice({
 
 export const { setEntitlement } = entitlementSlice.actions;
 export const { selectPlan } = entitlementSlice.selectors;
+export const selectEntitlement = entitlementSlice.selectSlice;

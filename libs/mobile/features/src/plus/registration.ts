@@ -1,9 +1,20 @@
 import { readPersistedValue } from '@holdall/storage';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { completeLaunch, enterForeground, reportFailure } from '../app/actions';
 import type { FeatureContext } from '../store/types';
 import { entitlementSlice, PERSISTED_ENTITLEMENT, setEntitlement } from './entitlementSlice';
+import { refreshEntitlement } from './purchases';
 
 export const plusReducers = { entitlement: entitlementSlice.reducer };
 
-export function startPlus({ dispatch, dependencies }: FeatureContext): void {
+export function startPlus({ dispatch, dependencies, startListening }: FeatureContext): void {
+  function requestRefresh(): void {
+    dispatch(refreshEntitlement()).catch((error) =>
+      dispatch(reportFailure('restorePurchase', error)),
+    );
+  }
+
   dispatch(setEntitlement(readPersistedValue(dependencies.keyValueStore, PERSISTED_ENTITLEMENT)));
+  dependencies.billing.addPurchaseListener(requestRefresh);
+  startListening({ matcher: isAnyOf(completeLaunch, enterForeground), effect: requestRefresh });
 }

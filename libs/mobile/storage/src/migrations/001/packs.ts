@@ -1,1 +1,6 @@
-export const PACK_STATEMENTS: string[] = [];
+export const PACK_STATEMENTS = [
+  `CREATE TABLE pack_choices (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    choices_json TEXT NOT NULL
+  ) STRICT`,
+];
