@@ -19,7 +19,11 @@ const ESM_PACKAGES = [
 const commonConfig = {
   testEnvironment: '<rootDir>/test/setup/environment.js',
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/apps/backend/', '<rootDir>/test/backend/'],
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '<rootDir>/apps/backend/',
+    '<rootDir>/test/(backend|s3)/',
+  ],
 };
 
 module.exports = {
