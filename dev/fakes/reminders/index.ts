@@ -1,9 +1,26 @@
-import type { ReminderServices } from '@holdall/services';
+import type { AppHibernation, ReminderServices } from '@holdall/services';
+import { createFakeNotifier, type FakeNotifier } from '../../../test/fakes/fakeNotifier';
 import type { FakeContext } from '../core';
 
-export type FakeReminderServices = ReminderServices;
+export interface FakeReminderServices extends ReminderServices {
+  appHibernation: AppHibernation & { openCount: number };
+  notifier: FakeNotifier;
+}
 
 export function createFakeReminderServices(context: FakeContext): FakeReminderServices {
-  void context;
-  return {};
+  const getHibernationOutcome = context.outcomes.declareOutcome('hibernation', [
+    'enabled',
+    'exempt',
+  ]);
+  return {
+    appHibernation: {
+      openCount: 0,
+      getStatus: async () =>
+        context.platform === 'android' ? getHibernationOutcome() : 'unavailable',
+      async openSettings() {
+        this.openCount += 1;
+      },
+    },
+    notifier: createFakeNotifier(context),
+  };
 }

@@ -1,7 +1,25 @@
+import { reportFailure } from '../app/actions';
 import type { FeatureContext } from '../store/types';
+import { hibernationSlice, startHibernationStatus } from './hibernation';
+import { handleNotificationEvent } from './notificationEvents';
+import { notificationsSlice } from './notificationsSlice';
+import { startReconciler } from './reconciler';
+import { remindersSlice } from './remindersSlice';
 
-export const reminderReducers = {};
+export const reminderReducers = {
+  hibernation: hibernationSlice.reducer,
+  notifications: notificationsSlice.reducer,
+  reminders: remindersSlice.reducer,
+};
 
 export function startReminders(context: FeatureContext): void {
-  void context;
+  const { dispatch, dependencies } = context;
+  const reconcileNotifications = startReconciler(context);
+  startHibernationStatus(context);
+  dependencies.notifier.setEventListener(async (event) => {
+    await dispatch(handleNotificationEvent(event)).catch((error) =>
+      dispatch(reportFailure('saveReminder', error)),
+    );
+    await reconcileNotifications();
+  });
 }

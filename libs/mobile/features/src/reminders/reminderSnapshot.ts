@@ -1,8 +1,10 @@
+import type { Reminder } from '@holdall/domain';
 import type { Repositories } from '@holdall/storage';
 
-export type ReminderSnapshot = object;
+export interface ReminderSnapshot {
+  reminders: Reminder[];
+}
 
 export async function readReminderSnapshot(repositories: Repositories): Promise<ReminderSnapshot> {
-  void repositories;
-  return {};
+  return { reminders: await repositories.reminderRepository.listReminders() };
 }

@@ -22,7 +22,8 @@ export function DeletedCardSheet({ card, onClose }: DeletedCardSheetProps): Reac
     { operation: 'restoreCard', failureMessage: 'Couldn’t restore this card.' },
     async () => {
       let result = await dispatch(restoreDeletedCard(card.id));
-      if (result === 'cardLimitReached' && (await requestUpgrade('cards'))) {
+      const limitName = result === 'cardLimitReached' ? 'cards' : 'reminders';
+      if (result !== 'restored' && (await requestUpgrade(limitName))) {
         result = await dispatch(restoreDeletedCard(card.id));
       }
       onClose();

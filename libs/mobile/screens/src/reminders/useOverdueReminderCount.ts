@@ -1,3 +1,5 @@
+import { selectOverdueReminderCount, useAppSelector } from '@holdall/features';
+
 export function useOverdueReminderCount(): number {
-  return 0;
+  return useAppSelector(selectOverdueReminderCount);
 }

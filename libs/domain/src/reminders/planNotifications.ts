@@ -1,0 +1,128 @@
+import type { CardSummary } from '../cards/card';
+import { addCalendarMonths, toCalendarDate } from '../dates/calendarDate';
+import { compareStrings } from '../text/compareStrings';
+import { compareFireTimes } from './groupReminders';
+import {
+  buildNotificationPayload,
+  OVERFLOW_PAYLOAD,
+  type NotificationPayload,
+} from './notificationContent';
+import {
+  buildNotificationId,
+  findNextOccurrence,
+  getCurrentOccurrence,
+  type Occurrence,
+  type ScheduleContext,
+} from './occurrences';
+import type { Reminder } from './reminder';
+
+/** The lower of the platform limits: 50 on Android and 64 on iOS. */
+export const MAX_PENDING_NOTIFICATIONS = 50;
+
+const REPEAT_HORIZON_MONTHS = 120;
+const OVERFLOW_ID_PREFIX = 'overflow';
+
+export interface PlannedNotification {
+  id: string;
+  fireAt: string;
+  payload: NotificationPayload;
+}
+
+interface PlanContext extends ScheduleContext {
+  cardsById: ReadonlyMap<string, CardSummary>;
+  locale: string;
+}
+
+interface Candidate {
+  reminder: Reminder;
+  occurrence: Occurrence;
+}
+
+/** The id breaks ties, so the plan does not depend on the order of the reminders. */
+function compareCandidates(left: Candidate, right: Candidate): number {
+  return (
+    compareFireTimes(left.occurrence, right.occurrence) ||
+    compareStrings(left.reminder.id, right.reminder.id)
+  );
+}
+
+function listNextCandidates(reminders: readonly Reminder[], context: ScheduleContext): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const reminder of reminders) {
+    const current = getCurrentOccurrence(reminder);
+    const occurrence =
+      current.fireAt > context.now ? current : findNextOccurrence(reminder, current, context);
+    if (occurrence) {
+      candidates.push({ reminder, occurrence });
+    }
+  }
+  return candidates.sort(compareCandidates);
+}
+
+/** Lists one more repeat of each reminder than can fit, so that an overflow is detected. */
+function listRepeatCandidates(nextCandidates: Candidate[], context: ScheduleContext): Candidate[] {
+  const horizonDate = addCalendarMonths(
+    toCalendarDate(new Date(context.now)),
+    REPEAT_HORIZON_MONTHS,
+  );
+  const freeSlotCount = Math.max(0, MAX_PENDING_NOTIFICATIONS - nextCandidates.length);
+  const candidates = nextCandidates
+    .slice(0, MAX_PENDING_NOTIFICATIONS)
+    .flatMap(({ reminder, occurrence }) => {
+      const repeats: Candidate[] = [];
+      let next = findNextOccurrence(reminder, occurrence, context);
+      while (next && next.fireDate <= horizonDate && repeats.length <= freeSlotCount) {
+        repeats.push({ reminder, occurrence: next });
+        next = findNextOccurrence(reminder, next, context);
+      }
+      return repeats;
+    });
+  return candidates.sort(compareCandidates);
+}
+
+function toReminderNotification(
+  { reminder, occurrence }: Candidate,
+  { cardsById, locale }: PlanContext,
+): PlannedNotification {
+  const card = cardsById.get(reminder.cardId);
+  if (!card) {
+    throw new Error(`cardsById lacks cardId ${reminder.cardId} of reminder ${reminder.id}`);
+  }
+  return {
+    id: buildNotificationId(reminder.id, occurrence.fireDate),
+    fireAt: occurrence.fireAt,
+    payload: buildNotificationPayload(card, reminder, occurrence, locale),
+  };
+}
+
+function toOverflowNotification({ occurrence }: Candidate): PlannedNotification {
+  return {
+    id: buildNotificationId(OVERFLOW_ID_PREFIX, occurrence.fireDate),
+    fireAt: occurrence.fireAt,
+    payload: OVERFLOW_PAYLOAD,
+  };
+}
+
+/**
+ * Returns the notifications that should be pending for refreshed, active `reminders`. Slots go to
+ * each reminder's next occurrence, then to later repeats. When some do not fit, the last slot asks
+ * the user to open the app, at the time of the earliest omitted one.
+ */
+export function planNotifications(
+  reminders: readonly Reminder[],
+  context: PlanContext,
+): PlannedNotification[] {
+  const nextCandidates = listNextCandidates(reminders, context);
+  const candidates = [...nextCandidates, ...listRepeatCandidates(nextCandidates, context)];
+  const slotCount =
+    candidates.length > MAX_PENDING_NOTIFICATIONS
+      ? MAX_PENDING_NOTIFICATIONS - 1
+      : candidates.length;
+  const notifications = candidates
+    .slice(0, slotCount)
+    .map((candidate) => toReminderNotification(candidate, context));
+  const [earliestOmitted] = candidates.slice(slotCount).sort(compareCandidates);
+  return earliestOmitted
+    ? [...notifications, toOverflowNotification(earliestOmitted)]
+    : notifications;
+}
