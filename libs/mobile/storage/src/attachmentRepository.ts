@@ -1,12 +1,30 @@
 import type { Attachment } from '@holdall/domain';
 import type { SqlDatabase } from '@holdall/services';
 
+/** `localPath` names a file or a directory. */
+type FileDeletion = Pick<Attachment, 'cardId' | 'localPath'>;
+
 export interface AttachmentRepository {
   /** Ordered by card, then by `pageOrder`. Includes the attachments of tombstones. */
   listAttachments(): Promise<Attachment[]>;
   /** Ordered by `pageOrder`. */
   listCardAttachments(cardId: string): Promise<Attachment[]>;
   upsertAttachment(attachment: Attachment): Promise<void>;
+  deleteAttachment(attachmentId: string): Promise<void>;
+
+  scheduleFileDeletions(deletions: readonly FileDeletion[]): Promise<void>;
+  /** Schedules the file of every attachment of the cards. */
+  scheduleCardFileDeletions(cardIds: string[]): Promise<void>;
+  /** A deletion is due when its card has no stored draft and no attachment has its path. */
+  listDueFileDeletions(cardIds?: string[]): Promise<FileDeletion[]>;
+  clearFileDeletions(deletions: readonly FileDeletion[]): Promise<void>;
+
+  scheduleRecognition(attachmentId: string): Promise<void>;
+  /** Ordered as they were scheduled. */
+  listPendingRecognitions(maxAttemptCount: number): Promise<Attachment[]>;
+  recordRecognitionAttempt(attachmentId: string): Promise<void>;
+  /** Ends the pending recognition. Runs several statements; call it in a transaction. */
+  setRecognizedText(attachmentId: string, text: string): Promise<void>;
 }
 
 interface AttachmentRow {
@@ -21,6 +39,8 @@ interface AttachmentRow {
   display_name: string | null;
   recognized_text: string | null;
 }
+
+const SELECT_DELETIONS = 'SELECT value ->> 0, value ->> 1 FROM json_each(?)';
 
 function decodeAttachmentRow(row: AttachmentRow): Attachment {
   return {
@@ -38,6 +58,17 @@ function decodeAttachmentRow(row: AttachmentRow): Attachment {
 }
 
 export function createAttachmentRepository(database: SqlDatabase): AttachmentRepository {
+  /** Binds `deletions` to the parameter of SELECT_DELETIONS. */
+  async function executeWithDeletions(
+    sql: string,
+    deletions: readonly FileDeletion[],
+  ): Promise<void> {
+    if (deletions.length > 0) {
+      const pairs = deletions.map(({ cardId, localPath }) => [cardId, localPath]);
+      await database.executeSql(sql, [JSON.stringify(pairs)]);
+    }
+  }
+
   return {
     async listAttachments() {
       const rows = await database.executeSql<AttachmentRow>(
@@ -72,6 +103,73 @@ export function createAttachmentRepository(database: SqlDatabase): AttachmentRep
           attachment.recognizedText ?? null,
         ],
       );
+    },
+
+    async deleteAttachment(attachmentId) {
+      await database.executeSql('DELETE FROM attachments WHERE id = ?', [attachmentId]);
+    },
+
+    scheduleFileDeletions: (deletions) =>
+      executeWithDeletions(
+        `INSERT OR IGNORE INTO file_deletions (card_id, local_path) ${SELECT_DELETIONS}`,
+        deletions,
+      ),
+
+    async scheduleCardFileDeletions(cardIds) {
+      await database.executeSql(
+        `INSERT OR IGNORE INTO file_deletions (card_id, local_path)
+        SELECT card_id, local_path FROM attachments
+        WHERE card_id IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(cardIds)],
+      );
+    },
+
+    listDueFileDeletions: (cardIds) =>
+      database.executeSql<FileDeletion>(
+        `SELECT card_id AS cardId, local_path AS localPath FROM file_deletions AS deletion
+        WHERE (?1 IS NULL OR card_id IN (SELECT value FROM json_each(?1)))
+          AND NOT EXISTS (SELECT 1 FROM drafts WHERE card_id = deletion.card_id)
+          AND NOT EXISTS (SELECT 1 FROM attachments WHERE local_path = deletion.local_path)`,
+        [cardIds ? JSON.stringify(cardIds) : null],
+      ),
+
+    clearFileDeletions: (deletions) =>
+      executeWithDeletions(
+        `DELETE FROM file_deletions WHERE (card_id, local_path) IN (${SELECT_DELETIONS})`,
+        deletions,
+      ),
+
+    async scheduleRecognition(attachmentId) {
+      await database.executeSql(
+        'INSERT OR REPLACE INTO pending_recognitions (attachment_id, attempt_count) VALUES (?, 0)',
+        [attachmentId],
+      );
+    },
+
+    async listPendingRecognitions(maxAttemptCount) {
+      const rows = await database.executeSql<AttachmentRow>(
+        `SELECT attachments.* FROM pending_recognitions JOIN attachments ON id = attachment_id
+        WHERE attempt_count < ? ORDER BY pending_recognitions.rowid`,
+        [maxAttemptCount],
+      );
+      return rows.map(decodeAttachmentRow);
+    },
+
+    async recordRecognitionAttempt(attachmentId) {
+      await database.executeSql(
+        'UPDATE pending_recognitions SET attempt_count = attempt_count + 1 WHERE attachment_id = ?',
+        [attachmentId],
+      );
+    },
+
+    async setRecognizedText(attachmentId, text) {
+      await database.executeSql('UPDATE attachments SET recognized_text = ? WHERE id = ?', [
+        text,
+        attachmentId,
+      ]);
+      await database.executeSql('DELETE FROM pending_recognitions WHERE attachment_id = ?', [
+        attachmentId,
+      ]);
     },
   };
 }

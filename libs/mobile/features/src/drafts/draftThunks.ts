@@ -1,4 +1,5 @@
 import {
+  createBlankDraft,
   createDuplicateDraft,
   createTemplateDraft,
   getTemplate,
@@ -6,6 +7,8 @@ import {
   type CardDraft,
 } from '@holdall/domain';
 import { selectDefaultCurrency, selectLocale } from '../app/appSlice';
+import { deleteScheduledFiles } from '../capture/deleteFiles';
+import { enqueueCardWrite } from '../cards/cardWriteQueue';
 import { loadCardDetails } from '../cards/loadCardDetails';
 import type { AppThunk, SyncThunk } from '../store/types';
 import { removeDraft, selectDraftById, upsertDraft } from './draftsSlice';
@@ -18,11 +21,17 @@ export function storeDraft(draft: CardDraft): AppThunk {
   };
 }
 
+/** Also deletes the files that the draft added, whether or not it was stored. */
 export function discardDraft(cardId: string): AppThunk {
-  return async (dispatch, _getState, { draftRepository }) => {
+  return enqueueCardWrite(async (dispatch, _getState, { draftRepository }) => {
     await draftRepository.deleteDraft(cardId);
     dispatch(removeDraft(cardId));
-  };
+    await dispatch(deleteScheduledFiles([cardId]));
+  });
+}
+
+export function prepareBlankDraft(): SyncThunk<CardDraft> {
+  return (_dispatch, _getState, { createId }) => createBlankDraft(createId());
 }
 
 export function prepareTemplateDraft(templateId: string): SyncThunk<CardDraft> {

@@ -17,6 +17,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useCloseScreen } from '../navigation/BackAction';
 import { CategoryInput } from './CategoryInput';
+import type { EditorInput } from './editorInput';
 import { FieldList } from './FieldList';
 import { NotesInput } from './NotesInput';
 import { TitleInput } from './TitleInput';
@@ -25,6 +26,7 @@ import { useEditorSession } from './useEditorSession';
 interface CardEditorParams {
   draft: CardDraft;
   focusFieldKey?: string;
+  input?: EditorInput;
 }
 
 function CardEditor({ draft, focusFieldKey }: CardEditorParams): ReactElement {

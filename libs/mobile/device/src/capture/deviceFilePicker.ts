@@ -1,0 +1,105 @@
+import { findFileType } from '@holdall/domain';
+import type { FilePicker, FileSystem, PickedFile } from '@holdall/services';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+
+const FILE_URI_PREFIX = 'file://';
+
+function decodeFileUri(uri: string): string {
+  return decodeURIComponent(uri.slice(FILE_URI_PREFIX.length));
+}
+
+async function pickDocuments(maxCount: number): Promise<DocumentPickerResponse[]> {
+  // Each text format has its own MIME type on Android, and conforms to one of two types on iOS.
+  const textTypes =
+    Platform.OS === 'android' ? ['text/*'] : [types.plainText, 'public.delimited-values-text'];
+  try {
+    return await pick({
+      type: [types.pdf, types.images, ...textTypes],
+      allowMultiSelection: maxCount > 1,
+    });
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return [];
+    }
+    throw error;
+  }
+}
+
+/** The system's photo picker needs no permission. */
+async function pickPhotos(maxCount: number): Promise<Asset[]> {
+  const { assets, errorCode, errorMessage } = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: maxCount,
+    // Otherwise iOS can deliver HEIC data, which the library labels as JPEG.
+    assetRepresentationMode: 'compatible',
+  });
+  if (errorCode) {
+    throw new Error(`launchImageLibrary failed with errorCode ${errorCode}: ${errorMessage}`);
+  }
+  return assets ?? [];
+}
+
+export function createDeviceFilePicker(fileSystem: FileSystem): FilePicker {
+  /** iOS always hands over a copy. On Android, a URI outside the cache is the user's own file. */
+  async function deleteTemporaryCopy(uri: string): Promise<void> {
+    const cacheUri = fileSystem.getFileUri(`${fileSystem.getCacheDirectory()}/`);
+    if (Platform.OS === 'ios' || uri.startsWith(cacheUri)) {
+      await fileSystem.deletePath(decodeFileUri(uri));
+    }
+  }
+
+  async function transferDocument(uri: string, targetPath: string): Promise<void> {
+    // The provider's name can contain a path separator, so the copy gets a fixed one.
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName: 'document' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+    }
+    const copyPath = decodeFileUri(copy.localUri);
+    try {
+      await fileSystem.moveFile(copyPath, targetPath);
+    } finally {
+      // keepLocalCopy creates a directory for each call.
+      await fileSystem.deletePath(copyPath.slice(0, copyPath.lastIndexOf('/')));
+    }
+  }
+
+  function describeDocument({ uri, name, type, size }: DocumentPickerResponse): PickedFile {
+    return {
+      name: name ?? '',
+      mimeType: type ?? '',
+      reportedByteCount: size ?? undefined,
+      transferTo: (targetPath) => transferDocument(uri, targetPath),
+      releaseFile: () => deleteTemporaryCopy(uri),
+    };
+  }
+
+  function describePhoto({ uri = '', fileName = '', type = '', fileSize }: Asset): PickedFile {
+    return {
+      // The picker generates the name, and iOS reports the unregistered type "image/jpg".
+      name: '',
+      mimeType: findFileType(fileName, type)?.mime ?? type,
+      reportedByteCount: fileSize,
+      transferTo: (targetPath) => fileSystem.copyFile(decodeFileUri(uri), targetPath),
+      releaseFile: () => deleteTemporaryCopy(uri),
+    };
+  }
+
+  return {
+    pickFiles: async (source, maxCount) =>
+      source === 'photos'
+        ? (await pickPhotos(maxCount)).map(describePhoto)
+        : (await pickDocuments(maxCount)).map(describeDocument),
+  };
+}

@@ -1,0 +1,52 @@
+import { joinRecognizedTexts, type Attachment } from '@holdall/domain';
+import { reportFailure } from '../app/actions';
+import { patchCards } from '../cards/cardsSlice';
+import type { AppThunk } from '../store/types';
+import { createThunkQueue } from './createThunkQueue';
+import { extractAttachmentText } from './recognizeText';
+
+/** A file that crashes the recogniser must not crash every launch. */
+const MAX_ATTEMPT_COUNT = 3;
+
+const enqueueRecognition = createThunkQueue();
+
+/** Leaves `updatedAt` alone, because the user has changed nothing. */
+function storeRecognizedText({ id, cardId }: Attachment, text: string): AppThunk {
+  return async (dispatch, _getState, { runTransaction }) => {
+    await runTransaction(async ({ attachmentRepository, cardRepository }) => {
+      await attachmentRepository.setRecognizedText(id, text);
+      // The attachment or its card may have been removed while the recogniser ran.
+      const attachments = await attachmentRepository.listCardAttachments(cardId);
+      const card = await cardRepository.findCard(cardId);
+      if (card && attachments.some((attachment) => attachment.id === id)) {
+        await cardRepository.upsertCard({ ...card, scannedText: joinRecognizedTexts(attachments) });
+      }
+    });
+    // A new summary object makes the open card and the search results reload.
+    dispatch(patchCards({ cardIds: [cardId], changes: {} }));
+  };
+}
+
+function recognizeAttachment(attachment: Attachment): AppThunk {
+  return async (dispatch, _getState, { attachmentRepository }) => {
+    await attachmentRepository.recordRecognitionAttempt(attachment.id);
+    const text = await dispatch(extractAttachmentText(attachment));
+    await dispatch(storeRecognizedText(attachment, text));
+  };
+}
+
+/** Works through the attachments that were saved without text. It never rejects. */
+export function recognizePendingAttachments(): AppThunk {
+  return enqueueRecognition(async (dispatch, _getState, { attachmentRepository }) => {
+    function handleFailure(error: unknown): undefined {
+      dispatch(reportFailure('recognizeText', error));
+    }
+
+    const attachments = await attachmentRepository
+      .listPendingRecognitions(MAX_ATTEMPT_COUNT)
+      .catch(handleFailure);
+    for (const attachment of attachments ?? []) {
+      await dispatch(recognizeAttachment(attachment)).catch(handleFailure);
+    }
+  });
+}

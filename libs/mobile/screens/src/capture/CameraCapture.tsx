@@ -1,0 +1,102 @@
+import { selectLifecycleState, useAppSelector } from '@holdall/features';
+import type { CameraHandle, CameraStatus } from '@holdall/services';
+import { IconAction } from '@holdall/ui';
+import { useIsFocused } from '@react-navigation/native';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useServices } from '../common/services';
+import { useAsyncAction } from '../common/useAsyncAction';
+import { CameraProblemView } from './camera/CameraProblemView';
+import { ShutterBar } from './camera/ShutterBar';
+import { useCameraPermission } from './camera/useCameraPermission';
+import { Viewfinder } from './camera/Viewfinder';
+import { CloseHeader } from './CloseHeader';
+import { DarkScreen } from './DarkScreen';
+
+interface CameraCaptureProps {
+  title: string;
+  hint?: string;
+  /** Covers the preview and disables the shutter. */
+  busyMessage?: string;
+  isShutterDisabled?: boolean;
+  /** Shown between the preview and the shutter. */
+  children?: ReactNode;
+  /** Shown beside the shutter. */
+  trailingAction?: ReactNode;
+  /** Receives a temporary file for createPhotoAttachment. A rejection is reported to the user. */
+  onCapture: (photoPath: string) => Promise<void>;
+  onClose: () => void;
+  onImport?: () => void;
+}
+
+/** A whole camera screen, with its permission request and its failure states. */
+export function CameraCapture(props: CameraCaptureProps): ReactElement {
+  const { title, hint, busyMessage, onClose, onImport } = props;
+  const { CameraView, haptics } = useServices();
+  const permission = useCameraPermission();
+  const isFocused = useIsFocused();
+  const lifecycleState = useAppSelector(selectLifecycleState);
+  const cameraRef = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  const [capturePhoto, isCapturing] = useAsyncAction(
+    { operation: 'capturePhoto', failureMessage: 'The photo wasn’t saved.' },
+    async () => {
+      if (cameraRef.current) {
+        haptics.playEffect('selection');
+        await props.onCapture(await cameraRef.current.capturePhoto());
+      }
+    },
+  );
+
+  const state = permission === 'granted' ? status.state : permission;
+  if (state === 'denied' || state === 'missing' || state === 'failed') {
+    return (
+      <DarkScreen>
+        <CloseHeader title={title} onClose={onClose} />
+        <CameraProblemView
+          problem={state}
+          onRetry={() => setStatus({ state: 'starting' })}
+          onImport={onImport}
+        />
+      </DarkScreen>
+    );
+  }
+
+  const torchButton = status.state === 'ready' && status.hasTorch && (
+    <IconAction
+      role="switch"
+      aria-checked={isTorchOn}
+      icon={isTorchOn ? Zap : ZapOff}
+      label="Torch"
+      color={isTorchOn ? 'accentText' : 'text'}
+      iconSize={22}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+  const isBusy = isCapturing || busyMessage !== undefined;
+  return (
+    <DarkScreen>
+      <CloseHeader title={title} trailing={torchButton} onClose={onClose} />
+      <Viewfinder hint={hint} busyMessage={busyMessage}>
+        {permission === 'granted' && (
+          <CameraView
+            ref={cameraRef}
+            isActive={isFocused && lifecycleState !== 'background'}
+            isTorchOn={isTorchOn}
+            onStatusChange={setStatus}
+          />
+        )}
+      </Viewfinder>
+      {props.children}
+      <ShutterBar
+        isDisabled={state !== 'ready' || isBusy || props.isShutterDisabled === true}
+        trailingAction={props.trailingAction}
+        onCapture={capturePhoto}
+        onImport={onImport}
+      />
+    </DarkScreen>
+  );
+}
