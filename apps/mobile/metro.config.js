@@ -1,10 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig } = require('@react-native/metro-config');
 
-const workspaceRoot = path.resolve(__dirname, '../..');
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: [workspaceRoot],
-  // Debug builds request dev/phone/index.bundle, which is outside the project root.
-  server: { unstable_serverRoot: workspaceRoot },
-});
+// The workspace is the project root, and so the server root, because debug builds request
+// dev/phone/index.bundle. Metro resolves a relative entry path against it, so Xcode and Gradle
+// pass absolute ones.
+module.exports = getDefaultConfig(path.resolve(__dirname, '../..'));
