@@ -1,0 +1,63 @@
+import {
+  AppLogo,
+  AppText,
+  GroupedList,
+  ListItem,
+  ScreenHeader,
+  ScreenLayout,
+  SPACING,
+  StatusBadge,
+} from '@holdall/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackAction } from '../navigation/BackAction';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+// `npm run licences` writes this file.
+import about from './about.generated.json';
+
+const LICENCE_SECTIONS = [
+  { title: 'Typefaces', items: about.fonts },
+  { title: 'Open-source software', items: about.libraries, count: about.libraries.length },
+];
+
+function AboutHeader(): ReactElement {
+  return (
+    <View style={styles.header}>
+      <AppLogo size={88} />
+      <AppText role="heading" variant="headline">
+        Holdall
+      </AppText>
+      <StatusBadge label={`Version ${about.version}`} />
+      <AppText variant="small" color="secondaryText" align="center">
+        Save a detail once, find it in seconds, and get warned before it expires.
+      </AppText>
+    </View>
+  );
+}
+
+export function AboutScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenLayout>
+      <ScreenHeader variant="collapsing" title="About" leading={<BackAction />} />
+      <GroupedList
+        header={<AboutHeader />}
+        sections={LICENCE_SECTIONS}
+        getItemKey={(notice) => notice.name}
+        renderItem={(notice) => (
+          <ListItem
+            isCompact
+            title={notice.name}
+            subtitle={notice.licence}
+            hasChevron
+            onPress={() => navigation.navigate('Licence', notice)}
+          />
+        )}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+});

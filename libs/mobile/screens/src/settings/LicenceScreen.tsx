@@ -1,0 +1,38 @@
+import {
+  AppText,
+  ScreenHeader,
+  ScreenLayout,
+  ScreenScrollView,
+  SPACING,
+  StatusBadge,
+} from '@holdall/ui';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackAction } from '../navigation/BackAction';
+
+type LicenceScreenProps = StaticScreenProps<{ name: string; licence: string; text: string }>;
+
+export function LicenceScreen({ route }: LicenceScreenProps): ReactElement {
+  const { name, licence, text } = route.params;
+  return (
+    <ScreenLayout>
+      <ScreenHeader variant="collapsing" title="Licence" leading={<BackAction />} />
+      <ScreenScrollView>
+        <AppText role="heading" variant="headline">
+          {name}
+        </AppText>
+        <View style={styles.badge}>
+          <StatusBadge label={licence} />
+        </View>
+        {text.split('\n\n').map((paragraph, index) => (
+          <AppText key={index} selectable variant="small" color="secondaryText">
+            {paragraph}
+          </AppText>
+        ))}
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { alignItems: 'flex-start', marginBottom: SPACING.xs } });
