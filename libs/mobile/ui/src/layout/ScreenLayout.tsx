@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/appTheme';
@@ -44,6 +44,8 @@ export function useScreenScrollProps(): Pick<
   'onScroll' | 'scrollEventThrottle' | 'keyboardShouldPersistTaps'
 > {
   const setIsScrolled = use(SetIsScrolledContext);
+  // The header expands again when a scrolled body is replaced by another.
+  useEffect(() => () => setIsScrolled?.(false), [setIsScrolled]);
   return {
     onScroll: (event) =>
       setIsScrolled?.(event.nativeEvent.contentOffset.y > COLLAPSE_SCROLL_OFFSET),

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScreenScrollProps } from '../layout/ScreenLayout';
 import type { ColorName } from '../theme/colors';
@@ -25,6 +25,8 @@ interface GroupedListProps<Item> {
   footer?: ReactElement;
   emptyView?: ReactElement;
   onEndReached?: () => void;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 type Row<Item> =
@@ -51,8 +53,11 @@ export function GroupedList<Item>({
   footer,
   emptyView,
   onEndReached,
+ scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
   const rows = useMemo(() => sections.flatMap(listSectionRows), [sections]);
+  const listRef = useRef<FlashListRef<Row<Item>>>(null);
+ useEffect(() => { listRef.current?.scrollToOffset({ offset: 0, animated: false }); }, [scrollResetKey]);
 
   function renderRow(row: Row<Item>): ReactElement {
     if (row.type === 'heading') {
@@ -69,6 +74,7 @@ export function GroupedList<Item>({
   return (
     <FlashList
       {...useScreenScrollProps()}
+      ref={listRef}
       data={rows}
       keyExtractor={(row) => (row.type === 'heading' ? row.section.title : getItemKey(row.item))}
       getItemType={(row) => row.type}
