@@ -1,1 +1,8 @@
-export {};
+export * from './extractDetails';
+export type {
+  DetailKey,
+  DocumentKind,
+  DocumentLine,
+  ExtractedDetail,
+  Extraction,
+} from './extraction';
