@@ -1,9 +1,26 @@
 import type { BackupServices } from '@holdall/services';
 import type { FakeContext } from '../core';
+import { createFakeBackupServer, type FakeBackupServer } from './fakeBackupServer';
+import { createFakeIdentityProvider } from './fakeIdentityProvider';
+import { createFakeKeychain } from './fakeKeychain';
+import { createFakeZipArchiver } from './fakeZipArchiver';
+import { createFakeZipPicker, type FakeZipPicker } from './fakeZipPicker';
+import { portableCryptography } from './portableCryptography';
 
-export type FakeBackupServices = BackupServices;
+export interface FakeBackupServices extends BackupServices {
+  backupHttpClient: FakeBackupServer;
+  zipPicker: FakeZipPicker;
+}
 
 export function createFakeBackupServices(context: FakeContext): FakeBackupServices {
-  void context;
-  return {};
+  const getConnectionType = context.outcomes.declareOutcome('network', ['wifi', 'other', 'offline']);
+  return {
+    backupHttpClient: createFakeBackupServer(context),
+    connectivity: { getConnectionType: async () => getConnectionType() },
+    cryptography: portableCryptography,
+    identityProvider: createFakeIdentityProvider(context),
+    keychain: createFakeKeychain(context),
+    zipArchiver: createFakeZipArchiver(context.fileSystem),
+    zipPicker: createFakeZipPicker(context.fileSystem),
+  };
 }

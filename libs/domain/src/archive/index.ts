@@ -1,1 +1,11 @@
-export {};
+export * from './age/ageFile';
+export * from './age/cryptography';
+export * from './age/nodeStyleCryptography';
+export * from './archiveEntries';
+export * from './archiveFormat';
+export * from './backupError';
+export * from './backupRecord';
+export * from './backupSchedule';
+export * from './planImport';
+export * from './recoveryKey';
+export * from './vaultFingerprint';

@@ -1,8 +1,94 @@
+import type { Attachment, BackupFailureReason, BackupRecord, Settings } from '@holdall/domain';
 import type { SqlDatabase } from '@holdall/services';
 
-export type BackupRepository = object;
+const MAX_RECORD_COUNT = 20;
+
+/** The work that a restore or import has left to do outside the database. */
+export interface RestoreJournalEntry {
+  id: string;
+  /** Their files are to be deleted. */
+  obsoleteAttachments: Attachment[];
+  /** Unsaved edits of cards that were replaced. */
+  obsoleteDraftIds: string[];
+  settings?: Settings;
+}
+
+export interface BackupRepository {
+  /** Latest first. */
+  listBackupRecords(): Promise<BackupRecord[]>;
+  /** Keeps only the latest records. */
+  upsertBackupRecord(record: BackupRecord): Promise<void>;
+  deleteBackupRecord(recordId: string): Promise<void>;
+  deleteAllBackupRecords(): Promise<void>;
+  listJournalEntries(): Promise<RestoreJournalEntry[]>;
+  upsertJournalEntry(entry: RestoreJournalEntry): Promise<void>;
+  deleteJournalEntry(entryId: string): Promise<void>;
+}
+
+interface BackupRecordRow {
+  id: string;
+  trigger_name: BackupRecord['trigger'];
+  started_at: string;
+  finished_at: string | null;
+  bytes: number;
+  state: BackupRecord['state'];
+  error: BackupFailureReason | null;
+  error_card_id: string | null;
+}
+
+function decodeRecordRow(row: BackupRecordRow): BackupRecord {
+  return {
+    id: row.id,
+    trigger: row.trigger_name,
+    startedAt: row.started_at,
+    finishedAt: row.finished_at ?? undefined,
+    bytes: row.bytes,
+    state: row.state,
+    error: row.error ?? undefined,
+    errorCardId: row.error_card_id ?? undefined,
+  };
+}
 
 export function createBackupRepository(database: SqlDatabase): BackupRepository {
-  void database;
-  return {};
+  return {
+    async listBackupRecords() {
+      const rows = await database.executeSql<BackupRecordRow>('SELECT * FROM backup_records ORDER BY sequence_number DESC');
+      return rows.map(decodeRecordRow);
+    },
+
+    async upsertBackupRecord(record) {
+      await database.executeSql(
+        `INSERT OR REPLACE INTO backup_records (id, trigger_name, started_at, finished_at, bytes,
+          state, error, error_card_id)
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+        [record.id, record.trigger, record.startedAt, record.finishedAt ?? null, record.bytes, record.state, record.error ?? null, record.errorCardId ?? null],
+      );
+      await database.executeSql(
+        `DELETE FROM backup_records WHERE id NOT IN
+          (SELECT id FROM backup_records ORDER BY sequence_number DESC LIMIT ?)`,
+        [MAX_RECORD_COUNT],
+      );
+    },
+
+    async deleteBackupRecord(recordId) {
+      await database.executeSql('DELETE FROM backup_records WHERE id = ?', [recordId]);
+    },
+
+    async deleteAllBackupRecords() {
+      await database.executeSql('DELETE FROM backup_records');
+    },
+
+    async listJournalEntries() {
+      const rows = await database.executeSql<{ entry_json: string }>('SELECT entry_json FROM restore_journal');
+      return rows.map((row) => JSON.parse(row.entry_json) as RestoreJournalEntry);
+    },
+
+    async upsertJournalEntry(entry) {
+      await database.executeSql('INSERT OR REPLACE INTO restore_journal (id, entry_json) VALUES (?, ?)', [entry.id, JSON.stringify(entry)]);
+    },
+
+    async deleteJournalEntry(entryId) {
+      await database.executeSql('DELETE FROM restore_journal WHERE id = ?', [entryId]);
+    },
+  };
 }

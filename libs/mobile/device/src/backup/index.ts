@@ -1,10 +1,27 @@
 import type { BackupServices } from '@holdall/services';
+import { Platform } from 'react-native';
+import { appleIdentityProvider } from './appleIdentityProvider';
+import { createDeviceConnectivity } from './deviceConnectivity';
+import { deviceCryptography } from './deviceCryptography';
+import { createDeviceHttpClient } from './deviceHttpClient';
+import { deviceKeychain } from './deviceKeychain';
+import { deviceZipArchiver } from './deviceZipArchiver';
+import { deviceZipPicker } from './deviceZipPicker';
+import { createGoogleIdentityProvider } from './googleIdentityProvider';
 
 export interface BackupConfig {
   serverUrl: string;
+  googleWebClientId: string;
 }
 
-export function createBackupServices(config: BackupConfig): BackupServices {
-  void config;
-  return {};
+export function createBackupServices({ serverUrl, googleWebClientId }: BackupConfig): BackupServices {
+  return {
+    backupHttpClient: createDeviceHttpClient(serverUrl),
+    connectivity: createDeviceConnectivity(),
+    cryptography: deviceCryptography,
+    identityProvider: Platform.OS === 'android' ? createGoogleIdentityProvider(googleWebClientId) : appleIdentityProvider,
+    keychain: deviceKeychain,
+    zipArchiver: deviceZipArchiver,
+    zipPicker: deviceZipPicker,
+  };
 }

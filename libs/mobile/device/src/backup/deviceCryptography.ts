@@ -1,0 +1,4 @@
+import { createNodeStyleCryptography } from '@holdall/domain';
+import quickCrypto from 'react-native-quick-crypto';
+
+export const deviceCryptography = createNodeStyleCryptography(quickCrypto);
