@@ -1,13 +1,30 @@
 import type { CloudBackup } from '@holdall/domain';
-import type { FileRequest, HttpClient, HttpRequest, HttpResponse, JsonRequest } from '@holdall/services';
+import type {
+  FileRequest,
+  HttpClient,
+  HttpRequest,
+  HttpResponse,
+  JsonRequest,
+} from '@holdall/services';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { FakeContext } from '../core';
 
-const SERVER_MODES = ['working', 'slow', 'timeout', 'unavailable', 'unauthorized', 'forbidden'] as const;
+const SERVER_MODES = [
+  'working',
+  'slow',
+  'timeout',
+  'unavailable',
+  'unauthorized',
+  'forbidden',
+] as const;
 type ServerMode = (typeof SERVER_MODES)[number];
 
-const FAILURE_STATUSES: Partial<Record<ServerMode, number>> = { unavailable: 503, unauthorized: 401, forbidden: 403 };
+const FAILURE_STATUSES: Partial<Record<ServerMode, number>> = {
+  unavailable: 503,
+  unauthorized: 401,
+  forbidden: 403,
+};
 
 /** In the mode `slow`, a transfer stays at this fraction until it is aborted. */
 export const SLOW_TRANSFER_FRACTION = 0.6;
@@ -37,7 +54,12 @@ function getToken({ headers }: HttpRequest): string {
 }
 
 /** Answers the backup API inside the process, for tests that render the app. */
-export function createFakeBackupServer({ clock, createId, fileSystem, outcomes }: FakeContext): FakeBackupServer {
+export function createFakeBackupServer({
+  clock,
+  createId,
+  fileSystem,
+  outcomes,
+}: FakeContext): FakeBackupServer {
   const getMode = outcomes.declareOutcome('backupServer', SERVER_MODES);
 
   async function respond(
@@ -82,7 +104,9 @@ export function createFakeBackupServer({ clock, createId, fileSystem, outcomes }
         return createResponse(backups[0] ? 200 : 404, backups[0]);
       case 'DELETE /backups':
         storage.backups = storage.backups.filter((backup) => backup.owner !== owner);
-        storage.ownersByToken = new Map([...storage.ownersByToken].filter(([, tokenOwner]) => tokenOwner !== owner));
+        storage.ownersByToken = new Map(
+          [...storage.ownersByToken].filter(([, tokenOwner]) => tokenOwner !== owner),
+        );
         return createResponse(204);
       default:
         return createResponse(404);
@@ -100,13 +124,20 @@ export function createFakeBackupServer({ clock, createId, fileSystem, outcomes }
       respond(request, async (owner) => {
         const bytes = await fileSystem.readBytes(request.filePath);
         await simulateTransfer(request, bytes.length);
-        const meta = { id: createId(), bytes: bytes.length, sha256: bytesToHex(sha256(bytes)), createdAt: clock.getNow().toISOString() };
+        const meta = {
+          id: createId(),
+          bytes: bytes.length,
+          sha256: bytesToHex(sha256(bytes)),
+          createdAt: clock.getNow().toISOString(),
+        };
         server.storage.backups.unshift({ owner, meta, bytes });
         return createResponse(201, meta);
       }),
     downloadFile: (request) =>
       respond(request, async (owner) => {
-        const backup = listBackups(owner).find(({ meta }) => request.path === `/backups/${meta.id}`);
+        const backup = listBackups(owner).find(
+          ({ meta }) => request.path === `/backups/${meta.id}`,
+        );
         if (!backup) {
           return createResponse(404);
         }

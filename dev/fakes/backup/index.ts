@@ -13,7 +13,11 @@ export interface FakeBackupServices extends BackupServices {
 }
 
 export function createFakeBackupServices(context: FakeContext): FakeBackupServices {
-  const getConnectionType = context.outcomes.declareOutcome('network', ['wifi', 'other', 'offline']);
+  const getConnectionType = context.outcomes.declareOutcome('network', [
+    'wifi',
+    'other',
+    'offline',
+  ]);
   return {
     backupHttpClient: createFakeBackupServer(context),
     connectivity: { getConnectionType: async () => getConnectionType() },

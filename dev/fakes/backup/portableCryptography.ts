@@ -14,7 +14,8 @@ export const portableCryptography: Cryptography = {
   deriveHkdfKey: (secret, salt, info) => hkdf(sha256, secret, salt, info, DERIVED_KEY_BYTES),
   deriveScryptKey: async (passphrase, salt, workFactor) =>
     scrypt(passphrase, salt, { N: 2 ** workFactor, r: 8, p: 1, dkLen: DERIVED_KEY_BYTES }),
-  encryptChunk: (key, nonce, plaintext, output) => output.set(chacha20poly1305(key, nonce).encrypt(plaintext)),
+  encryptChunk: (key, nonce, plaintext, output) =>
+    output.set(chacha20poly1305(key, nonce).encrypt(plaintext)),
   decryptChunk(key, nonce, chunk) {
     try {
       return chacha20poly1305(key, nonce).decrypt(chunk);

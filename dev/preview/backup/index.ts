@@ -26,7 +26,10 @@ function createProfileIdentityProvider({ identityProvider }: FakeServices): Iden
 function createBrowserZipPicker({ zipPicker }: FakeServices): ZipPicker {
   return {
     async pickZip(targetPath) {
-      const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.zip' });
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+        accept: '.zip',
+      });
       await new Promise((resolve) => {
         input.addEventListener('change', resolve);
         input.addEventListener('cancel', resolve);

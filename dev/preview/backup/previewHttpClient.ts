@@ -6,7 +6,10 @@ import type { FakeServices } from '../../fakes/fakeServices';
 const PROGRESS_INTERVAL_MS = 250;
 
 /** Calls the in-memory server that the preview mounts, in the mode that the panel selects. */
-export function createPreviewHttpClient({ backupHttpClient: { getMode }, fileSystem }: FakeServices): HttpClient {
+export function createPreviewHttpClient({
+  backupHttpClient: { getMode },
+  fileSystem,
+}: FakeServices): HttpClient {
   const client = createFetchHttpClient('/backup-server', fileSystem);
 
   function addModeHeader<Request extends HttpRequest>(request: Request): Request {
@@ -14,7 +17,10 @@ export function createPreviewHttpClient({ backupHttpClient: { getMode }, fileSys
     return { ...request, headers: { ...request.headers, 'X-Dev-Mode': mode } };
   }
 
-  async function waitWhileSlow({ signal, onProgress }: FileRequest, byteCount: number): Promise<void> {
+  async function waitWhileSlow(
+    { signal, onProgress }: FileRequest,
+    byteCount: number,
+  ): Promise<void> {
     while (getMode() === 'slow' && !signal.aborted) {
       onProgress(byteCount * SLOW_TRANSFER_FRACTION);
       await new Promise((resolve) => setTimeout(resolve, PROGRESS_INTERVAL_MS));

@@ -23,7 +23,14 @@ export function assertValidZipEntries(entries: ZipEntry[]): void {
     throw new BackupError('damaged', 'A ZIP entry has a path outside the target directory');
   }
   const totalBytes = entries.reduce((sum, { size }) => sum + size, 0);
-  if (entries.length > MAX_ENTRY_COUNT || totalBytes > MAX_EXTRACTED_BYTES || entries.some(({ size }) => size > MAX_ENTRY_BYTES)) {
-    throw new BackupError('tooLarge', `The ZIP exceeds a size limit: ${entries.length} entries, ${totalBytes} bytes`);
+  if (
+    entries.length > MAX_ENTRY_COUNT ||
+    totalBytes > MAX_EXTRACTED_BYTES ||
+    entries.some(({ size }) => size > MAX_ENTRY_BYTES)
+  ) {
+    throw new BackupError(
+      'tooLarge',
+      `The ZIP exceeds a size limit: ${entries.length} entries, ${totalBytes} bytes`,
+    );
   }
 }

@@ -2,8 +2,14 @@ import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 import { attachmentSchema, type Attachment } from '../attachments/attachment';
 import { cardSchema, type Card } from '../cards/card';
-import { BUILT_IN_CATEGORIES, categorySchema, OTHER_CATEGORY, type Category } from '../cards/categories';
+import {
+  BUILT_IN_CATEGORIES,
+  categorySchema,
+  OTHER_CATEGORY,
+  type Category,
+} from '../cards/categories';
 import { toCalendarDate } from '../dates/calendarDate';
+import { packChoicesSchema, type PackChoices } from '../packs/packChoices';
 import { reminderSchema, type Reminder } from '../reminders/reminder';
 import { settingsSchema, type Settings } from '../settings/settings';
 import { addFailureReason, BackupError } from './backupError';
@@ -17,13 +23,11 @@ export type ArchiveDocumentName = (typeof ARCHIVE_DOCUMENT_NAMES)[number];
 const ATTACHMENT_ENTRY_PATH = /^attachments\/[a-z\d-]{1,64}\.[a-z\d]{1,8}$/;
 
 /** What an export or a backup holds. The ZIP entry of an attachment is named by its `localPath`. */
-export interface VaultContent {
+export interface VaultContent extends PackChoices {
   cards: Card[];
   attachments: Attachment[];
   reminders: Reminder[];
   customCategories: Category[];
-  selectedPackIds: string[];
-  dismissedPackItemIds: string[];
   settings: Settings;
 }
 
@@ -36,14 +40,15 @@ const formatSchema = z.object({ app: z.literal('holdall'), formatVersion: z.int(
 const manifestSchema = z.object({
   createdAt: z.iso.datetime(),
   customCategories: z.array(categorySchema.extend({ builtIn: z.literal(false) })),
-  selectedPackIds: z.array(z.string()),
-  dismissedPackItemIds: z.array(z.string()),
+  ...packChoicesSchema.shape,
   settings: settingsSchema,
 });
 
 const cardsSchema = z.array(
   cardSchema.omit({ deletedAt: true }).extend({
-    attachments: z.array(attachmentSchema.extend({ localPath: z.string().regex(ATTACHMENT_ENTRY_PATH) })),
+    attachments: z.array(
+      attachmentSchema.extend({ localPath: z.string().regex(ATTACHMENT_ENTRY_PATH) }),
+    ),
   }),
 );
 
@@ -54,7 +59,10 @@ export function getExportFileName(now: Date): string {
 }
 
 /** Keeps the cards that satisfy `predicate`, with their attachments and reminders. */
-export function filterVaultCards(vault: VaultContent, predicate: (card: Card) => boolean): VaultContent {
+export function filterVaultCards(
+  vault: VaultContent,
+  predicate: (card: Card) => boolean,
+): VaultContent {
   const cards = vault.cards.filter(predicate);
   const cardIds = new Set(cards.map((card) => card.id));
   return {
@@ -69,14 +77,21 @@ function encodeDocument(value: unknown): Uint8Array {
   return utf8fromStringLoose(`${JSON.stringify(value, null, 2)}\n`);
 }
 
-export function encodeArchive({ cards, attachments, reminders, ...manifest }: Archive): Record<ArchiveDocumentName, Uint8Array> {
+export function encodeArchive({
+  cards,
+  attachments,
+  reminders,
+  ...manifest
+}: Archive): Record<ArchiveDocumentName, Uint8Array> {
   const attachmentsByCardId = new Map(cards.map((card): [string, Attachment[]] => [card.id, []]));
   for (const attachment of attachments) {
     attachmentsByCardId.get(attachment.cardId)?.push(attachment);
   }
   return {
     'manifest.json': encodeDocument({ app: 'holdall', formatVersion: FORMAT_VERSION, ...manifest }),
-    'cards.json': encodeDocument(cards.map((card) => ({ ...card, attachments: attachmentsByCardId.get(card.id) }))),
+    'cards.json': encodeDocument(
+      cards.map((card) => ({ ...card, attachments: attachmentsByCardId.get(card.id) })),
+    ),
     'reminders.json': encodeDocument(reminders),
   };
 }
@@ -95,7 +110,10 @@ function assertSupportedFormat(manifestBytes: Uint8Array): void {
     throw addFailureReason(error, 'notAnArchive');
   }
   if (data.formatVersion > FORMAT_VERSION) {
-    throw new BackupError('newerFormat', `Unsupported formatVersion ${data.formatVersion}; maximum is ${FORMAT_VERSION}`);
+    throw new BackupError(
+      'newerFormat',
+      `Unsupported formatVersion ${data.formatVersion}; maximum is ${FORMAT_VERSION}`,
+    );
   }
 }
 
@@ -106,12 +124,27 @@ function assertUnique(propertyName: string, values: string[]): void {
 }
 
 function assertValidReferences({ cards, attachments, reminders }: VaultContent): void {
-  assertUnique('card.id', cards.map(({ id }) => id));
-  assertUnique('reminder.id', reminders.map(({ id }) => id));
-  assertUnique('attachment.id', attachments.map(({ id }) => id));
-  assertUnique('attachment.localPath', attachments.map(({ localPath }) => localPath));
+  assertUnique(
+    'card.id',
+    cards.map(({ id }) => id),
+  );
+  assertUnique(
+    'reminder.id',
+    reminders.map(({ id }) => id),
+  );
+  assertUnique(
+    'attachment.id',
+    attachments.map(({ id }) => id),
+  );
+  assertUnique(
+    'attachment.localPath',
+    attachments.map(({ localPath }) => localPath),
+  );
   for (const card of cards) {
-    assertUnique('field.key', card.fields.map(({ key }) => key));
+    assertUnique(
+      'field.key',
+      card.fields.map(({ key }) => key),
+    );
   }
   const cardIds = new Set(cards.map(({ id }) => id));
   const orphan = [...attachments, ...reminders].find(({ cardId }) => !cardIds.has(cardId));
@@ -121,7 +154,9 @@ function assertValidReferences({ cards, attachments, reminders }: VaultContent):
 }
 
 /** Validates untrusted documents. The version is checked first: a newer format may lack the others. */
-export async function decodeArchive(readDocument: (name: ArchiveDocumentName) => Promise<Uint8Array>): Promise<Archive> {
+export async function decodeArchive(
+  readDocument: (name: ArchiveDocumentName) => Promise<Uint8Array>,
+): Promise<Archive> {
   const manifestBytes = await readDocument('manifest.json');
   assertSupportedFormat(manifestBytes);
   const manifest = decodeDocument(manifestBytes, manifestSchema);

@@ -22,6 +22,16 @@ export type BackupFailureReason =
   | 'diskFull'
   | 'unknown';
 
+const TRANSIENT_REASONS: readonly BackupFailureReason[] = [
+  'interrupted',
+  'offline',
+  'unreachable',
+  'timeout',
+  'forbidden',
+  'serverError',
+  'incompleteUpload',
+];
+
 export interface BackupFailure {
   reason: BackupFailureReason;
   /** Set with `attachmentUnreadable`. */
@@ -46,6 +56,11 @@ export function toBackupFailure(error: unknown): BackupFailure {
     return error.failure;
   }
   return { reason: classifyError(error) === 'diskFull' ? 'diskFull' : 'unknown' };
+}
+
+/** Returns whether a retry can succeed without any action by the user. */
+export function isTransientFailure({ reason }: BackupFailure): boolean {
+  return TRANSIENT_REASONS.includes(reason);
 }
 
 /** Gives a library's error the `reason` that its context implies, unless it has one of its own. */

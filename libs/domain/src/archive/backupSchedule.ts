@@ -11,13 +11,20 @@ interface LaunchConditions {
 
 export type LaunchBackupAction = 'none' | 'retry' | 'backUpIfChanged';
 
-export function getLaunchBackupAction({ latestRecord, isAutomatic, isOnWifi, now }: LaunchConditions): LaunchBackupAction {
+export function getLaunchBackupAction({
+  latestRecord,
+  isAutomatic,
+  isOnWifi,
+  now,
+}: LaunchConditions): LaunchBackupAction {
   const canRunAutomatically = isAutomatic && isOnWifi;
   if (latestRecord?.state === 'failed' && latestRecord.error !== 'cancelled') {
     return latestRecord.trigger === 'manual' || canRunAutomatically ? 'retry' : 'none';
   }
   // The absolute value keeps a record from a wrongly set clock from suspending backups.
-  const elapsedMs = latestRecord ? Math.abs(now.getTime() - Date.parse(latestRecord.startedAt)) : Infinity;
+  const elapsedMs = latestRecord
+    ? Math.abs(now.getTime() - Date.parse(latestRecord.startedAt))
+    : Infinity;
   return canRunAutomatically && elapsedMs >= MILLISECONDS_PER_DAY ? 'backUpIfChanged' : 'none';
 }
 

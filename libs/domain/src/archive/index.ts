@@ -6,6 +6,7 @@ export * from './archiveFormat';
 export * from './backupError';
 export * from './backupRecord';
 export * from './backupSchedule';
+export * from './formatByteCount';
 export * from './planImport';
 export * from './recoveryKey';
 export * from './vaultFingerprint';

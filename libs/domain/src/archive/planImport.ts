@@ -28,7 +28,10 @@ function isImportedCardPreferred(importedCard: Card, localCard: CardSummary | un
 }
 
 /** Maps the id of each imported category that exists locally, by id or by name, to the local id. */
-function matchCategories(importedCategories: Category[], localCategories: Category[]): Map<string, string> {
+function matchCategories(
+  importedCategories: Category[],
+  localCategories: Category[],
+): Map<string, string> {
   const localIds = new Map<string, string>();
   for (const { id, name } of importedCategories) {
     const match =
@@ -42,9 +45,14 @@ function matchCategories(importedCategories: Category[], localCategories: Catego
 }
 
 /** A record never moves between cards, so such an archive would overwrite another card's record. */
-function assertSameOwners(importedRecords: { id: string; cardId: string }[], localRecords: { id: string; cardId: string }[]): void {
+function assertSameOwners(
+  importedRecords: { id: string; cardId: string }[],
+  localRecords: { id: string; cardId: string }[],
+): void {
   const localCardIds = new Map(localRecords.map(({ id, cardId }) => [id, cardId]));
-  const conflict = importedRecords.find(({ id, cardId }) => (localCardIds.get(id) ?? cardId) !== cardId);
+  const conflict = importedRecords.find(
+    ({ id, cardId }) => (localCardIds.get(id) ?? cardId) !== cardId,
+  );
   if (conflict) {
     throw new BackupError('damaged', `Record ${conflict.id} belongs to another local card`);
   }
@@ -60,18 +68,26 @@ export function planImport(imported: VaultContent, local: LocalVault): ImportPla
     imported,
     (card) => !draftIds.has(card.id) && isImportedCardPreferred(card, localCards.get(card.id)),
   );
-  const categoryIds = matchCategories(imported.customCategories, [...BUILT_IN_CATEGORIES, ...local.customCategories]);
+  const categoryIds = matchCategories(imported.customCategories, [
+    ...BUILT_IN_CATEGORIES,
+    ...local.customCategories,
+  ]);
   const updatedCount = cards
     .map((card) => localCards.get(card.id))
     .filter((localCard) => localCard && localCard.deletedAt === undefined).length;
   return {
     changes: {
-      cards: cards.map((card) => ({ ...card, categoryId: categoryIds.get(card.categoryId) ?? card.categoryId })),
+      cards: cards.map((card) => ({
+        ...card,
+        categoryId: categoryIds.get(card.categoryId) ?? card.categoryId,
+      })),
       attachments,
       reminders,
       customCategories: imported.customCategories.filter(({ id }) => !categoryIds.has(id)),
       selectedPackIds: [...new Set([...local.selectedPackIds, ...imported.selectedPackIds])],
-      dismissedPackItemIds: [...new Set([...local.dismissedPackItemIds, ...imported.dismissedPackItemIds])],
+      dismissedPackItemIds: [
+        ...new Set([...local.dismissedPackItemIds, ...imported.dismissedPackItemIds]),
+      ],
     },
     addedCount: cards.length - updatedCount,
     updatedCount,

@@ -43,7 +43,10 @@ export function parseRecoveryKey(text: string): ParseResult {
     return { ok: false, reason: `A recovery key never contains “${invalidCharacter}”` };
   }
   if (characters.length !== KEY_LENGTH) {
-    return { ok: false, reason: `A recovery key has ${KEY_LENGTH} characters. You’ve entered ${characters.length}` };
+    return {
+      ok: false,
+      reason: `A recovery key has ${KEY_LENGTH} characters. You’ve entered ${characters.length}`,
+    };
   }
   return { ok: true, value: formatRecoveryKey(characters) };
 }

@@ -1,17 +1,12 @@
-import type { Attachment, BackupFailureReason, BackupRecord, Settings } from '@holdall/domain';
+import {
+  settingsSchema,
+  type BackupFailureReason,
+  type BackupRecord,
+  type Settings,
+} from '@holdall/domain';
 import type { SqlDatabase } from '@holdall/services';
 
 const MAX_RECORD_COUNT = 20;
-
-/** The work that a restore or import has left to do outside the database. */
-export interface RestoreJournalEntry {
-  id: string;
-  /** Their files are to be deleted. */
-  obsoleteAttachments: Attachment[];
-  /** Unsaved edits of cards that were replaced. */
-  obsoleteDraftIds: string[];
-  settings?: Settings;
-}
 
 export interface BackupRepository {
   /** Latest first. */
@@ -20,9 +15,9 @@ export interface BackupRepository {
   upsertBackupRecord(record: BackupRecord): Promise<void>;
   deleteBackupRecord(recordId: string): Promise<void>;
   deleteAllBackupRecords(): Promise<void>;
-  listJournalEntries(): Promise<RestoreJournalEntry[]>;
-  upsertJournalEntry(entry: RestoreJournalEntry): Promise<void>;
-  deleteJournalEntry(entryId: string): Promise<void>;
+  findRestoredSettings(): Promise<Settings | undefined>;
+  setRestoredSettings(settings: Settings): Promise<void>;
+  clearRestoredSettings(): Promise<void>;
 }
 
 interface BackupRecordRow {
@@ -52,7 +47,9 @@ function decodeRecordRow(row: BackupRecordRow): BackupRecord {
 export function createBackupRepository(database: SqlDatabase): BackupRepository {
   return {
     async listBackupRecords() {
-      const rows = await database.executeSql<BackupRecordRow>('SELECT * FROM backup_records ORDER BY sequence_number DESC');
+      const rows = await database.executeSql<BackupRecordRow>(
+        'SELECT * FROM backup_records ORDER BY sequence_number DESC',
+      );
       return rows.map(decodeRecordRow);
     },
 
@@ -61,7 +58,16 @@ export function createBackupRepository(database: SqlDatabase): BackupRepository 
         `INSERT OR REPLACE INTO backup_records (id, trigger_name, started_at, finished_at, bytes,
           state, error, error_card_id)
         VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-        [record.id, record.trigger, record.startedAt, record.finishedAt ?? null, record.bytes, record.state, record.error ?? null, record.errorCardId ?? null],
+        [
+          record.id,
+          record.trigger,
+          record.startedAt,
+          record.finishedAt ?? null,
+          record.bytes,
+          record.state,
+          record.error ?? null,
+          record.errorCardId ?? null,
+        ],
       );
       await database.executeSql(
         `DELETE FROM backup_records WHERE id NOT IN
@@ -78,17 +84,22 @@ export function createBackupRepository(database: SqlDatabase): BackupRepository 
       await database.executeSql('DELETE FROM backup_records');
     },
 
-    async listJournalEntries() {
-      const rows = await database.executeSql<{ entry_json: string }>('SELECT entry_json FROM restore_journal');
-      return rows.map((row) => JSON.parse(row.entry_json) as RestoreJournalEntry);
+    async findRestoredSettings() {
+      const [row] = await database.executeSql<{ settings_json: string }>(
+        'SELECT settings_json FROM restored_settings',
+      );
+      return row && settingsSchema.parse(JSON.parse(row.settings_json));
     },
 
-    async upsertJournalEntry(entry) {
-      await database.executeSql('INSERT OR REPLACE INTO restore_journal (id, entry_json) VALUES (?, ?)', [entry.id, JSON.stringify(entry)]);
+    async setRestoredSettings(settings) {
+      await database.executeSql(
+        'INSERT OR REPLACE INTO restored_settings (id, settings_json) VALUES (1, ?)',
+        [JSON.stringify(settings)],
+      );
     },
 
-    async deleteJournalEntry(entryId) {
-      await database.executeSql('DELETE FROM restore_journal WHERE id = ?', [entryId]);
+    async clearRestoredSettings() {
+      await database.executeSql('DELETE FROM restored_settings');
     },
   };
 }

@@ -26,7 +26,11 @@ interface ChunkTransform {
 }
 
 /** Reads `maxLength` bytes, or fewer at the end of the input. */
-async function readAtMost(stream: AgeStream, offset: number, maxLength: number): Promise<Uint8Array> {
+async function readAtMost(
+  stream: AgeStream,
+  offset: number,
+  maxLength: number,
+): Promise<Uint8Array> {
   const length = Math.min(maxLength, stream.inputByteCount - offset);
   return length > 0 ? stream.readInput(offset, length) : new Uint8Array();
 }
@@ -44,7 +48,10 @@ async function transformPayload(
   { inputOffset, inputChunkBytes, transformChunk }: ChunkTransform,
 ): Promise<void> {
   // An empty plaintext is one empty chunk.
-  const chunkCount = Math.max(1, Math.ceil((stream.inputByteCount - inputOffset) / inputChunkBytes));
+  const chunkCount = Math.max(
+    1,
+    Math.ceil((stream.inputByteCount - inputOffset) / inputChunkBytes),
+  );
   const output = new Uint8Array(CHUNKS_PER_BATCH * ENCRYPTED_CHUNK_BYTES);
   for (let startIndex = 0; startIndex < chunkCount; startIndex += CHUNKS_PER_BATCH) {
     const endIndex = Math.min(startIndex + CHUNKS_PER_BATCH, chunkCount);
@@ -63,11 +70,19 @@ async function transformPayload(
   }
 }
 
-function derivePayloadKey(cryptography: Cryptography, fileKey: Uint8Array, payloadNonce: Uint8Array): Uint8Array {
+function derivePayloadKey(
+  cryptography: Cryptography,
+  fileKey: Uint8Array,
+  payloadNonce: Uint8Array,
+): Uint8Array {
   return cryptography.deriveHkdfKey(fileKey, payloadNonce, utf8fromString('payload'));
 }
 
-export async function encryptAgeStream(cryptography: Cryptography, passphrase: string, stream: AgeStream): Promise<void> {
+export async function encryptAgeStream(
+  cryptography: Cryptography,
+  passphrase: string,
+  stream: AgeStream,
+): Promise<void> {
   const header = await createHeader(cryptography, passphrase);
   const payloadNonce = cryptography.getRandomBytes(PAYLOAD_NONCE_BYTES);
   const payloadKey = derivePayloadKey(cryptography, header.fileKey, payloadNonce);
@@ -99,7 +114,8 @@ export async function decryptAgeStream(
     inputOffset: header.bytes.length + PAYLOAD_NONCE_BYTES,
     inputChunkBytes: ENCRYPTED_CHUNK_BYTES,
     transformChunk(chunk, nonce, output) {
-      const plaintext = chunk.length >= AUTH_TAG_BYTES && cryptography.decryptChunk(payloadKey, nonce, chunk);
+      const plaintext =
+        chunk.length >= AUTH_TAG_BYTES && cryptography.decryptChunk(payloadKey, nonce, chunk);
       if (!plaintext) {
         throw new BackupError('damaged', `A chunk of ${chunk.length} bytes failed authentication`);
       }

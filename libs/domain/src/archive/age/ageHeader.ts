@@ -16,7 +16,8 @@ const SALT_PREFIX = 'age-encryption.org/v1/scrypt';
 const ZERO_NONCE = new Uint8Array(12);
 
 /** "age-encryption.org/v1\n-> scrypt SALT 15\nWRAPPED_KEY\n--- MAC\n" */
-const SCRYPT_HEADER = /^age-encryption\.org\/v1\n-> scrypt (\S{22}) ([1-9]\d?)\n(\S{43})\n--- \S{43}\n/;
+const SCRYPT_HEADER =
+  /^age-encryption\.org\/v1\n-> scrypt (\S{22}) ([1-9]\d?)\n(\S{43})\n--- \S{43}\n/;
 
 interface ScryptStanza {
   salt: Uint8Array;
@@ -50,7 +51,11 @@ function deriveWrappingKey(
   return cryptography.deriveScryptKey(utf8fromString(passphrase), prefixedSalt, workFactor);
 }
 
-function formatHeader(cryptography: Cryptography, stanza: ScryptStanza, fileKey: Uint8Array): string {
+function formatHeader(
+  cryptography: Cryptography,
+  stanza: ScryptStanza,
+  fileKey: Uint8Array,
+): string {
   const authenticatedText = [
     'age-encryption.org/v1',
     `-> scrypt ${encodeBase64(stanza.salt)} ${stanza.workFactor}`,
@@ -62,7 +67,10 @@ function formatHeader(cryptography: Cryptography, stanza: ScryptStanza, fileKey:
   return `${authenticatedText} ${encodeBase64(mac)}\n`;
 }
 
-export async function createHeader(cryptography: Cryptography, passphrase: string): Promise<AgeHeader> {
+export async function createHeader(
+  cryptography: Cryptography,
+  passphrase: string,
+): Promise<AgeHeader> {
   const fileKey = cryptography.getRandomBytes(FILE_KEY_BYTES);
   const stanza = {
     salt: cryptography.getRandomBytes(SALT_BYTES),
@@ -80,11 +88,19 @@ export async function openHeader(
   passphrase: string,
   filePrefix: Uint8Array,
 ): Promise<AgeHeader | undefined> {
-  const [headerText, salt, workFactor, wrappedKey] = SCRYPT_HEADER.exec(utf8toStringLoose(filePrefix)) ?? [];
+  const [headerText, salt, workFactor, wrappedKey] =
+    SCRYPT_HEADER.exec(utf8toStringLoose(filePrefix)) ?? [];
   if (!salt || !wrappedKey || Number(workFactor) > MAX_WORK_FACTOR) {
-    throw new BackupError('damaged', `Expected an age v1 scrypt header with a work factor of at most ${MAX_WORK_FACTOR}`);
+    throw new BackupError(
+      'damaged',
+      `Expected an age v1 scrypt header with a work factor of at most ${MAX_WORK_FACTOR}`,
+    );
   }
-  const stanza = { salt: decodeBase64(salt), workFactor: Number(workFactor), wrappedKey: decodeBase64(wrappedKey) };
+  const stanza = {
+    salt: decodeBase64(salt),
+    workFactor: Number(workFactor),
+    wrappedKey: decodeBase64(wrappedKey),
+  };
   const wrappingKey = await deriveWrappingKey(cryptography, passphrase, stanza);
   const fileKey = cryptography.decryptChunk(wrappingKey, ZERO_NONCE, stanza.wrappedKey);
   if (!fileKey) {

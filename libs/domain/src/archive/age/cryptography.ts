@@ -18,7 +18,11 @@ export interface Cryptography {
   /** HKDF-SHA-256. */
   deriveHkdfKey(secret: Uint8Array, salt: Uint8Array, info: Uint8Array): Uint8Array;
   /** scrypt with N = 2^workFactor, r = 8 and p = 1. */
-  deriveScryptKey(passphrase: Uint8Array, salt: Uint8Array, workFactor: number): Promise<Uint8Array>;
+  deriveScryptKey(
+    passphrase: Uint8Array,
+    salt: Uint8Array,
+    workFactor: number,
+  ): Promise<Uint8Array>;
   /** ChaCha20-Poly1305. Writes the ciphertext and then the tag to the start of `output`. */
   encryptChunk(key: Uint8Array, nonce: Uint8Array, plaintext: Uint8Array, output: Uint8Array): void;
   /** `chunk` ends with its tag. Returns undefined when authentication fails. */

@@ -1,9 +1,19 @@
-import { AUTH_TAG_BYTES, DERIVED_KEY_BYTES, type Cryptography, type Sha256Hash } from './cryptography';
+import {
+  AUTH_TAG_BYTES,
+  DERIVED_KEY_BYTES,
+  type Cryptography,
+  type Sha256Hash,
+} from './cryptography';
 
 const CIPHER_NAME = 'chacha20-poly1305';
 const CIPHER_OPTIONS = { authTagLength: AUTH_TAG_BYTES };
 
-type CipherParameters = [name: typeof CIPHER_NAME, key: Uint8Array, nonce: Uint8Array, options: typeof CIPHER_OPTIONS];
+type CipherParameters = [
+  name: typeof CIPHER_NAME,
+  key: Uint8Array,
+  nonce: Uint8Array,
+  options: typeof CIPHER_OPTIONS,
+];
 
 interface StreamCipher {
   update(bytes: Uint8Array): Uint8Array;
@@ -16,7 +26,13 @@ export interface NodeStyleCrypto {
   createHash(digest: 'sha256'): Sha256Hash;
   createHmac(digest: 'sha256', key: Uint8Array): Sha256Hash;
   /** Node returns an ArrayBuffer, and quick-crypto a Buffer. */
-  hkdfSync(digest: 'sha256', secret: Uint8Array, salt: Uint8Array, info: Uint8Array, keyLength: number): ArrayBuffer | Uint8Array;
+  hkdfSync(
+    digest: 'sha256',
+    secret: Uint8Array,
+    salt: Uint8Array,
+    info: Uint8Array,
+    keyLength: number,
+  ): ArrayBuffer | Uint8Array;
   scrypt(
     passphrase: Uint8Array,
     salt: Uint8Array,
@@ -25,7 +41,9 @@ export interface NodeStyleCrypto {
     callback: (error: Error | null, key?: Uint8Array) => void,
   ): void;
   createCipheriv(...parameters: CipherParameters): StreamCipher & { getAuthTag(): Uint8Array };
-  createDecipheriv(...parameters: CipherParameters): StreamCipher & { setAuthTag(tag: Uint8Array): unknown };
+  createDecipheriv(
+    ...parameters: CipherParameters
+  ): StreamCipher & { setAuthTag(tag: Uint8Array): unknown };
 }
 
 /** One implementation serves the phone and Node, so the tests run the code that ships. */
@@ -48,7 +66,9 @@ export function createNodeStyleCryptography(crypto: NodeStyleCrypto): Cryptograp
       // scrypt needs slightly more than 1024 * N bytes, which exceeds the default maxmem.
       const options = { N: cost, r: 8, p: 1, maxmem: 2048 * cost };
       return new Promise((resolve, reject) => {
-        crypto.scrypt(passphrase, salt, DERIVED_KEY_BYTES, options, (error, key) => (key ? resolve(key) : reject(error)));
+        crypto.scrypt(passphrase, salt, DERIVED_KEY_BYTES, options, (error, key) =>
+          key ? resolve(key) : reject(error),
+        );
       });
     },
 

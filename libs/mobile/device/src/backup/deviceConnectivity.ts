@@ -11,7 +11,8 @@ export function createDeviceConnectivity(): Connectivity {
       if (state.isConnected === false) {
         return 'offline';
       }
-      const isUnmeteredWifi = state.type === NetInfoStateType.wifi && !state.details.isConnectionExpensive;
+      const isUnmeteredWifi =
+        state.type === NetInfoStateType.wifi && !state.details.isConnectionExpensive;
       return isUnmeteredWifi ? 'wifi' : 'other';
     },
   };

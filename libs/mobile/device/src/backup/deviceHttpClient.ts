@@ -13,7 +13,12 @@ export function createDeviceHttpClient(serverUrl: string): HttpClient {
     async uploadFile({ path, headers, filePath, signal, onProgress }) {
       // Without chunked encoding, the library reads the whole file into memory on iOS.
       const chunkedHeaders = { ...headers, 'Transfer-Encoding': 'chunked' };
-      const task = BlobUtil.fetch('POST', serverUrl + path, chunkedHeaders, BlobUtil.wrap(filePath));
+      const task = BlobUtil.fetch(
+        'POST',
+        serverUrl + path,
+        chunkedHeaders,
+        BlobUtil.wrap(filePath),
+      );
       task.uploadProgress({ interval: PROGRESS_INTERVAL_MS }, (byteCount) => onProgress(byteCount));
       signal.addEventListener('abort', () => task.cancel());
       const response = await task;

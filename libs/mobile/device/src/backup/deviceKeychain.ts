@@ -1,5 +1,12 @@
 import type { Keychain, SecretName } from '@holdall/services';
-import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword, STORAGE_TYPE, type SetOptions } from 'react-native-keychain';
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+  type SetOptions,
+} from 'react-native-keychain';
 
 // `cloudSync` is part of an item's identity on iOS, so every call passes the same options.
 const ITEM_OPTIONS = {

@@ -11,15 +11,22 @@ import { createGoogleIdentityProvider } from './googleIdentityProvider';
 
 export interface BackupConfig {
   serverUrl: string;
-  googleWebClientId: string;
+  /** Without it, sign-in fails on Android. */
+  googleWebClientId?: string;
 }
 
-export function createBackupServices({ serverUrl, googleWebClientId }: BackupConfig): BackupServices {
+export function createBackupServices({
+  serverUrl,
+  googleWebClientId = '',
+}: BackupConfig): BackupServices {
   return {
     backupHttpClient: createDeviceHttpClient(serverUrl),
     connectivity: createDeviceConnectivity(),
     cryptography: deviceCryptography,
-    identityProvider: Platform.OS === 'android' ? createGoogleIdentityProvider(googleWebClientId) : appleIdentityProvider,
+    identityProvider:
+      Platform.OS === 'android'
+        ? createGoogleIdentityProvider(googleWebClientId)
+        : appleIdentityProvider,
     keychain: deviceKeychain,
     zipArchiver: deviceZipArchiver,
     zipPicker: deviceZipPicker,

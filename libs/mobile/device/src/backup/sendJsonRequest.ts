@@ -1,7 +1,10 @@
 import type { HttpResponse, JsonRequest } from '@holdall/services';
 import axios from 'axios';
 
-export async function sendJsonRequest(serverUrl: string, { method, path, headers, body, signal }: JsonRequest): Promise<HttpResponse> {
+export async function sendJsonRequest(
+  serverUrl: string,
+  { method, path, headers, body, signal }: JsonRequest,
+): Promise<HttpResponse> {
   const response = await axios.request<string>({
     url: serverUrl + path,
     method,

@@ -1,1 +1,14 @@
-export {};
+export type { BackupResult } from './backupResult';
+export {
+  selectBackupFailure,
+  selectBackupPercent,
+  selectBackupQuestion,
+  selectBackupSetup,
+  type BackupQuestion,
+} from './cloud/backupSlice';
+export * from './cloud/backupSetup';
+export { backUpNow, cancelBackup } from './cloud/runBackup';
+export type { DownloadOptions } from './cloud/downloadBackup';
+export * from './cloud/restoreBackup';
+export * from './exportVault';
+export * from './importExport';

@@ -10,10 +10,10 @@ export const BACKUP_STATEMENTS = [
     error TEXT,
     error_card_id TEXT
   ) STRICT`,
-  // A restore or import changes files and settings too, which a transaction cannot cover. Each
-  // entry records work that remains, so that the next launch completes it after a crash.
-  `CREATE TABLE restore_journal (
-    id TEXT PRIMARY KEY,
-    entry_json TEXT NOT NULL
+  // A restore commits its settings here with its cards, because the key-value store cannot join
+  // the transaction. The row is deleted once they are applied.
+  `CREATE TABLE restored_settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    settings_json TEXT NOT NULL
   ) STRICT`,
 ];

@@ -1,0 +1,113 @@
+import { isLimitReached, type BackupRecord, type BackupTrigger } from '@holdall/domain';
+import { reportFailure } from '../../app/actions';
+import { selectPlan } from '../../plus/entitlementSlice';
+import type { AppThunk, Dependencies } from '../../store/types';
+import { catchBackupFailure, type BackupResult } from '../backupResult';
+import { setBackupStatus, type BackupQuestion } from './backupSlice';
+import { uploadVault, type UploadOptions, type UploadOutcome } from './uploadVault';
+
+export type BackupOutcome =
+  'backedUp' | 'failed' | 'plusRequired' | 'setupRequired' | BackupQuestion;
+
+interface RunningBackup {
+  controller: AbortController;
+  outcome: Promise<BackupOutcome>;
+}
+
+/** At most one for each store. It is not serialisable, so it is not in the state. */
+const runningBackups = new WeakMap<Dependencies, RunningBackup>();
+
+function finishRecord(record: BackupRecord, result: BackupResult<UploadOutcome>): AppThunk {
+  return (_dispatch, _getState, { backupRepository, clock }) => {
+    const finishedRecord = { ...record, finishedAt: clock.getNow().toISOString() };
+    if (!result.ok) {
+      return backupRepository.upsertBackupRecord({
+        ...finishedRecord,
+        state: 'failed',
+        error: result.reason,
+        errorCardId: result.cardId,
+      });
+    }
+    return result.value.status === 'uploaded'
+      ? backupRepository.upsertBackupRecord({
+          ...finishedRecord,
+          state: 'ok',
+          bytes: result.value.bytes,
+        })
+      : backupRepository.deleteBackupRecord(record.id);
+  };
+}
+
+function recordBackupAttempt(
+  trigger: BackupTrigger,
+  options: UploadOptions,
+  signal: AbortSignal,
+): AppThunk<BackupOutcome> {
+  return async (dispatch, _getState, { backupRepository, clock, createId }) => {
+    const record: BackupRecord = {
+      id: createId(),
+      trigger,
+      startedAt: clock.getNow().toISOString(),
+      bytes: 0,
+      state: 'running',
+    };
+
+    function showProgress(fraction: number): void {
+      dispatch(setBackupStatus({ percent: Math.round(fraction * 100) }));
+    }
+
+    showProgress(0);
+    const result = await dispatch(
+      catchBackupFailure('backUp', async () => {
+        await backupRepository.upsertBackupRecord(record);
+        return dispatch(uploadVault(options, { signal, onProgress: showProgress }));
+      }),
+    );
+    await dispatch(finishRecord(record, result)).catch((error) =>
+      dispatch(reportFailure('backUp', error)),
+    );
+
+    if (!result.ok) {
+      dispatch(setBackupStatus({ failure: { reason: result.reason, cardId: result.cardId } }));
+      return 'failed';
+    }
+    if (result.value.status === 'confirmationRequired') {
+      dispatch(setBackupStatus({ question: result.value.question }));
+      return result.value.question;
+    }
+    dispatch(setBackupStatus({}));
+    return result.value.status === 'uploaded' ? 'backedUp' : 'setupRequired';
+  };
+}
+
+/** Joins the running backup, if there is one. It never rejects; a failure is in the state. */
+export function runBackup(trigger: BackupTrigger, options: UploadOptions): AppThunk<BackupOutcome> {
+  return async (dispatch, getState, dependencies) => {
+    if (isLimitReached('backup', selectPlan(getState()))) {
+      return 'plusRequired';
+    }
+    const runningBackup = runningBackups.get(dependencies);
+    if (runningBackup) {
+      return runningBackup.outcome;
+    }
+    const controller = new AbortController();
+    const outcome = dispatch(recordBackupAttempt(trigger, options, controller.signal)).finally(() =>
+      runningBackups.delete(dependencies),
+    );
+    runningBackups.set(dependencies, { controller, outcome });
+    return outcome;
+  };
+}
+
+export function backUpNow({ isCardLossConfirmed = false } = {}): AppThunk<BackupOutcome> {
+  return runBackup('manual', { isInteractive: true, isCardLossConfirmed });
+}
+
+/** Resolves when the running backup, if any, has stopped. */
+export function cancelBackup(): AppThunk {
+  return async (_dispatch, _getState, dependencies) => {
+    const runningBackup = runningBackups.get(dependencies);
+    runningBackup?.controller.abort();
+    await runningBackup?.outcome;
+  };
+}

@@ -1,0 +1,17 @@
+import { ListGroup, TitledSection } from '@holdall/ui';
+import type { ReactElement } from 'react';
+import { ImportItem } from '../transfer/ImportItem';
+import { useOpenVault } from './useOpenVault';
+
+export function ImportSection(): ReactElement {
+  return (
+    <TitledSection title="From a file">
+      <ListGroup>
+        <ImportItem
+          subtitle="Also moves a vault between iPhone and Android"
+          onImport={useOpenVault()}
+        />
+      </ListGroup>
+    </TitledSection>
+  );
+}
