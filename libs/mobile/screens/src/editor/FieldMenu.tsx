@@ -19,6 +19,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldFormSheet } from './FieldFormSheet';
 import { FieldRemovalSheet } from './FieldRemovalSheet';
+import { useFieldReminderCount } from './useFieldReminderCount';
 
 export interface FieldListActions {
   /** Undefined for the first field. */
@@ -41,6 +42,8 @@ export function FieldMenu({
   onRemove,
 }: FieldMenuProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'form' | 'removal'>();
+  const reminderCount = useFieldReminderCount(field.key);
+  const hasContent = field.value !== '' || reminderCount > 0;
 
   function closeSheet(): void {
     setOpenSheet(undefined);
@@ -101,7 +104,7 @@ export function FieldMenu({
               icon={Trash}
               title="Remove"
               isDestructive
-              onPress={() => (field.value === '' ? closeAndRun(onRemove) : setOpenSheet('removal'))}
+              onPress={() => (hasContent ? setOpenSheet('removal') : closeAndRun(onRemove))}
             />
           </ListGroup>
         </ModalSheet>
@@ -117,6 +120,7 @@ export function FieldMenu({
       )}
       {openSheet === 'removal' && (
         <FieldRemovalSheet
+          reminderCount={reminderCount}
           field={field}
           onConfirm={() => closeAndRun(onRemove)}
           onCancel={closeSheet}

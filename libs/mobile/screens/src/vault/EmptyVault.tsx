@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState, type ReactElement } from 'react';
 import { AddSheet } from '../add/AddSheet';
+import { BackupAttentionBanner } from '../backup/BackupAttentionBanner';
 import { BrowsePacksButton } from '../packs/BrowsePacksButton';
 import { SuggestedCards } from '../packs/SuggestedCards';
 import { DraftList } from './DraftList';
@@ -13,6 +14,7 @@ export function EmptyVault(): ReactElement {
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   return (
     <ScreenScrollView>
+      <BackupAttentionBanner />
       <DraftList />
       <EmptyView
         illustration={

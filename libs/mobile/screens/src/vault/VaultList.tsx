@@ -9,6 +9,7 @@ import {
 } from '@holdall/ui';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BackupAttentionBanner } from '../backup/BackupAttentionBanner';
 import { CardRow } from '../common/CardRow';
 import { CompletenessPanel } from '../packs/CompletenessPanel';
 import { SuggestedCards } from '../packs/SuggestedCards';
@@ -46,6 +47,7 @@ export function VaultList(): ReactElement {
       header={
         <View style={styles.header}>
           <CompletenessPanel />
+          <BackupAttentionBanner />
           <DraftList />
           <ChipScroller>
             <FilterChip

@@ -53,11 +53,13 @@ export function GroupedList<Item>({
   footer,
   emptyView,
   onEndReached,
- scrollResetKey,
+  scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
   const rows = useMemo(() => sections.flatMap(listSectionRows), [sections]);
   const listRef = useRef<FlashListRef<Row<Item>>>(null);
- useEffect(() => { listRef.current?.scrollToOffset({ offset: 0, animated: false }); }, [scrollResetKey]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderRow(row: Row<Item>): ReactElement {
     if (row.type === 'heading') {
