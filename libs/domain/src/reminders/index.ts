@@ -1,3 +1,4 @@
+export * from './calendarFile';
 export * from './describeReminder';
 export { computeFireTime } from './fireTime';
 export * from './groupReminders';

@@ -14,5 +14,6 @@ export { requestReconciliation } from './reconciler';
 export * from './reminderSelectors';
 export * from './renewCard';
 export * from './saveReminder';
+export * from './shareCalendarFile';
 export * from './undoReminderChange';
 export { completeReminder, deleteReminder, snoozeReminder } from './updateReminders';

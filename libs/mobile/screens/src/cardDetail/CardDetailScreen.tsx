@@ -1,8 +1,8 @@
-import type { CardSummary } from '@holdall/domain';
+import { findPrimaryKeyDate, type CardSummary } from '@holdall/domain';
 import {
   prepareDuplicateDraft,
   prepareEditDraft,
-  selectCardById,
+  selectToday,
   useAppDispatch,
   useAppSelector,
 } from '@holdall/features';
@@ -15,23 +15,27 @@ import {
   ScreenScrollView,
 } from '@holdall/ui';
 import type { StaticScreenProps } from '@react-navigation/native';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { BackAction } from '../navigation/BackAction';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ShareTile } from '../privacy/ShareTile';
+import { ActiveCardGate } from './ActiveCardGate';
 import { CardDates } from './CardDates';
 import { CardFields } from './CardFields';
 import { CardHeading } from './CardHeading';
+import { CardHistory } from './CardHistory';
 import { CardLongContent } from './CardLongContent';
 import { CardMenu } from './CardMenu';
 import { CardTimestamps } from './CardTimestamps';
-import { DeletedCardView } from './DeletedCardView';
 
 function CardDetailView({ card }: { card: CardSummary }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const keyDate = findPrimaryKeyDate(card, useAppSelector(selectToday));
   const [openEditor] = useAsyncAction(
     { operation: 'loadCard', failureMessage: 'Couldn’t open the editor.' },
     async (prepareDraft: typeof prepareEditDraft) => {
@@ -58,6 +62,20 @@ function CardDetailView({ card }: { card: CardSummary }): ReactElement {
         <ActionTileRow>
           <ShareTile card={card} />
           <ActionTile
+            icon={BellPlus}
+            label="Remind"
+            onPress={() => navigation.navigate('ReminderForm', { cardId: card.id })}
+          />
+          {keyDate && (
+            <ActionTile
+              icon={RefreshCw}
+              label="Renew"
+              onPress={() =>
+                navigation.navigate('Renew', { cardId: card.id, fieldKey: keyDate.key })
+              }
+            />
+          )}
+          <ActionTile
             icon={CopyPlus}
             label="Duplicate"
             onPress={() => openEditor(prepareDuplicateDraft)}
@@ -65,6 +83,7 @@ function CardDetailView({ card }: { card: CardSummary }): ReactElement {
         </ActionTileRow>
         <CardFields card={card} />
         <CardLongContent summary={card} />
+        <CardHistory card={card} />
         <CardTimestamps card={card} />
       </ScreenScrollView>
     </ScreenLayout>
@@ -72,9 +91,9 @@ function CardDetailView({ card }: { card: CardSummary }): ReactElement {
 }
 
 export function CardDetailScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactElement {
-  const card = useAppSelector((state) => selectCardById(state, route.params.cardId));
-  if (!card || card.deletedAt !== undefined) {
-    return <DeletedCardView isRestorable={card !== undefined} />;
-  }
-  return <CardDetailView key={card.id} card={card} />;
+  return (
+    <ActiveCardGate cardId={route.params.cardId}>
+      {(card) => <CardDetailView card={card} />}
+    </ActiveCardGate>
+  );
 }

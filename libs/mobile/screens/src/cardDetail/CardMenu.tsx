@@ -13,6 +13,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useCloseScreen } from '../navigation/BackAction';
+import { CalendarMenuItem } from './CalendarMenuItem';
 
 export function CardMenu({ card }: { card: CardSummary }): ReactElement {
   const dispatch = useAppDispatch();
@@ -45,6 +46,7 @@ export function CardMenu({ card }: { card: CardSummary }): ReactElement {
       {openSheet === 'menu' && (
         <ModalSheet title={card.title} onDismiss={() => setOpenSheet(undefined)}>
           <ListGroup>
+            <CalendarMenuItem card={card} onClose={() => setOpenSheet(undefined)} />
             <MenuItem
               icon={Trash}
               title="Delete"

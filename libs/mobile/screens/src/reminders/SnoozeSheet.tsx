@@ -1,0 +1,75 @@
+import {
+  formatCalendarDate,
+  formatCompactDate,
+  listSnoozeOptions,
+  MAX_CALENDAR_DATE,
+  type CalendarDate,
+  type Reminder,
+  type SnoozeRange,
+} from '@holdall/domain';
+import { selectDateContext, selectNow, useAppSelector } from '@holdall/features';
+import { AppText, ListGroup, ListItem, ModalSheet } from '@holdall/ui';
+import { useState, type ReactElement } from 'react';
+import { DatePickerSheet } from '../common/DatePickerSheet';
+import { useReminderActions } from './useReminderActions';
+
+const TITLE = 'Snooze until';
+
+interface SnoozeSheetProps {
+  reminder: Reminder;
+  range: SnoozeRange;
+  onClose: () => void;
+}
+
+export function SnoozeSheet({ reminder, range, onClose }: SnoozeSheetProps): ReactElement {
+  const dateContext = useAppSelector(selectDateContext);
+  const now = new Date(useAppSelector(selectNow));
+  const { snoozeUntil } = useReminderActions(reminder);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function confirmDate(date: CalendarDate): void {
+    onClose();
+    snoozeUntil(date);
+  }
+
+  if (isPickerOpen) {
+    return (
+      <DatePickerSheet
+        title={TITLE}
+        initialDate={range.minimumDate}
+        {...range}
+        onConfirm={confirmDate}
+        onDismiss={() => setIsPickerOpen(false)}
+      />
+    );
+  }
+  const limitText =
+    range.maximumDate === MAX_CALENDAR_DATE
+      ? undefined
+      : `No later than the date itself, ${formatCompactDate(range.maximumDate, dateContext)}.`;
+  return (
+    <ModalSheet title={TITLE} message={limitText} onDismiss={onClose}>
+      <ListGroup>
+        {listSnoozeOptions(reminder, now).map(({ label, date }) => (
+          <ListItem
+            key={date}
+            isCompact
+            title={label}
+            badge={
+              <AppText variant="small" color="secondaryText">
+                {formatCalendarDate(date, dateContext.locale, 'weekdayShort')}
+              </AppText>
+            }
+            onPress={() => confirmDate(date)}
+          />
+        ))}
+        <ListItem
+          isCompact
+          title="Choose a date"
+          hasChevron
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ListGroup>
+    </ModalSheet>
+  );
+}

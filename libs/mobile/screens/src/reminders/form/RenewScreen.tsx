@@ -1,0 +1,151 @@
+import {
+  buildRenewalFormSchema,
+  describeSavedReminder,
+  findDateField,
+  findRenewableNumberField,
+  formatCalendarDate,
+  parseLocalizedDate,
+  suggestRenewalDate,
+  type CardSummary,
+  type DateContext,
+  type Field,
+  type RenewalFormValues,
+} from '@holdall/domain';
+import {
+  renewCard,
+  selectDateContext,
+  selectFieldReminders,
+  selectLocale,
+  useAppSelector,
+  useAppStore,
+} from '@holdall/features';
+import { FormControl, ListGroup, StatusBadge, useShowSnackbar } from '@holdall/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useMemo, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { ActiveCardGate } from '../../cardDetail/ActiveCardGate';
+import { ControlledDateInput, ControlledTextInput } from './ControlledInputs';
+import { DateFieldOptions } from './DateFieldOptions';
+import { FormScreen } from './FormScreen';
+import { FormSummary } from './FormSummary';
+import { validateForm } from './validateForm';
+
+function suggestDateText(
+  card: CardSummary,
+  fieldKey: string,
+  { today, locale }: DateContext,
+): string {
+  const field = findDateField(card, fieldKey);
+  return field ? formatCalendarDate(suggestRenewalDate(card, field, today), locale) : '';
+}
+
+function RenewalPreview({ cardTitle }: { cardTitle: string }): ReactElement {
+  const locale = useAppSelector(selectLocale);
+  const date = parseLocalizedDate(
+    useWatch<RenewalFormValues, 'dateText'>({ name: 'dateText' }),
+    locale,
+  );
+  return (
+    <FormSummary
+      icon={RefreshCw}
+      cardTitle={cardTitle}
+      headline={
+        date.ok ? formatCalendarDate(date.value, locale, 'weekdayMedium') : 'Choose the new date'
+      }
+      detail="Reminders move to the new date"
+    />
+  );
+}
+
+function NumberInput({ field }: { field: Field }): ReactElement {
+  return (
+    <ControlledTextInput
+      name="numberText"
+      label={`${field.label}, if it changed`}
+      labelAccessory={
+        field.isSensitive && <StatusBadge label="Sensitive" tone="sensitive" icon={Lock} />
+      }
+      hint={field.value === '' ? undefined : `Leave this empty to keep ${field.value}.`}
+      inputProps={{ autoCapitalize: 'characters', autoCorrect: false }}
+    />
+  );
+}
+
+function RenewalForm({ card, fieldKey }: { card: CardSummary; fieldKey: string }): ReactElement {
+  const { dispatch, getState } = useAppStore();
+  const dateContext = useAppSelector(selectDateContext);
+  const showSnackbar = useShowSnackbar();
+  const resolver = useMemo(
+    () => zodResolver(buildRenewalFormSchema(card, dateContext.locale)),
+    [card, dateContext],
+  );
+  const form = useForm({
+    defaultValues: {
+      fieldKey,
+      dateText: suggestDateText(card, fieldKey, dateContext),
+      numberText: '',
+    },
+    resolver,
+    mode: 'onTouched',
+  });
+  const selectedKey = useWatch({ control: form.control, name: 'fieldKey' });
+  const numberField = findRenewableNumberField(card);
+
+  function selectField({ key }: Field): void {
+    form.setValue('fieldKey', key);
+    form.setValue('dateText', suggestDateText(card, key, dateContext), { shouldValidate: true });
+  }
+
+  async function submitForm(): Promise<boolean> {
+    const renewal = await validateForm(form);
+    if (!renewal) {
+      return false;
+    }
+    await dispatch(renewCard(card.id, renewal));
+    const [reminder] = selectFieldReminders(getState(), card.id, renewal.fieldKey);
+    const reminderText = reminder
+      ? describeSavedReminder(reminder, dateContext)
+      : 'The new date has no reminder yet.';
+    showSnackbar({ message: `Renewed. ${reminderText}` });
+    return true;
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title="Renew"
+        submitLabel="Save renewal"
+        operation="saveCard"
+        isDirty={form.formState.isDirty}
+        onSubmit={submitForm}
+      >
+        <RenewalPreview cardTitle={card.title} />
+        <FormControl label="Date to renew">
+          <ListGroup>
+            <DateFieldOptions card={card} selectedKey={selectedKey} onSelect={selectField} />
+          </ListGroup>
+        </FormControl>
+        <ControlledDateInput
+          name="dateText"
+          label="New date"
+          hint="The old date stays in the card’s history."
+        />
+        {numberField && <NumberInput field={numberField} />}
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+export function RenewScreen({
+  route,
+}: StaticScreenProps<{ cardId: string; fieldKey: string }>): ReactElement {
+  const { cardId, fieldKey } = route.params;
+  return (
+    <ActiveCardGate cardId={cardId}>
+      {(card) => <RenewalForm card={card} fieldKey={fieldKey} />}
+    </ActiveCardGate>
+  );
+}
