@@ -1,1 +1,7 @@
-export {};
+export type { TextSegment } from './buildExcerpt';
+export * from './describeMatch';
+export { findMatchRanges, type MatchRange } from './findMatchRanges';
+export { buildSearchDocument } from './searchDocument';
+export * from './searchFilters';
+export * from './searchQuery';
+export { listTermPrefixes } from './searchTerms';

@@ -18,9 +18,13 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACEABLE_LETTER = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
+export function isAsciiText(text: string): boolean {
+  return !NON_ASCII_CHARACTER.test(text);
+}
+
 /** Removes case, accent and width differences: "Łódź Straße" becomes "lodz strasse". */
 export function foldText(text: string): string {
-  if (!NON_ASCII_CHARACTER.test(text)) {
+  if (isAsciiText(text)) {
     return text.toLowerCase();
   }
   return text

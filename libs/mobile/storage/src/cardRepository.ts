@@ -1,37 +1,28 @@
-import type { Card, CardSummary, Field } from '@holdall/domain';
+import type { Card, CardSummary } from '@holdall/domain';
 import type { SqlDatabase } from '@holdall/services';
+import {
+  CARD_COLUMNS,
+  decodeCardRow,
+  decodeSummaryRow,
+  SUMMARY_COLUMNS,
+  type CardRow,
+  type SummaryRow,
+} from './cardRows';
+import { indexCard } from './searchIndex';
 
 export interface CardRepository {
   /** Includes tombstones. */
   listCardSummaries(): Promise<CardSummary[]>;
-  /** Includes tombstones, notes and scanned text. */
+  /** Includes tombstones, notes and scanned text, in insertion order. */
   listCards(): Promise<Card[]>;
   findCard(cardId: string): Promise<Card | undefined>;
-  /** Runs several statements; call it in a transaction. */
+  /** Also updates the search index, in several statements; call it in a transaction. */
   upsertCard(card: Card): Promise<void>;
   setDeletedAt(cardId: string, deletedAt: string | undefined): Promise<void>;
   setIsIndexed(cardIds: string[], isIndexed: boolean): Promise<void>;
   moveCardsToCategory(sourceCategoryId: string, targetCategoryId: string): Promise<void>;
   /** Also deletes the rows that reference the cards. */
   deleteCards(cardIds: string[]): Promise<void>;
-}
-
-interface SummaryRow {
-  id: string;
-  title: string;
-  category_id: string;
-  template_id: string | null;
-  pack_item_id: string | null;
-  is_indexed: number;
-  created_at: string;
-  updated_at: string;
-  deleted_at: string | null;
-  fields_json: string;
-}
-
-interface CardRow extends SummaryRow {
-  notes: string;
-  scanned_text: string;
 }
 
 // INSERT OR REPLACE would delete the row first, and cascade to its reminders and attachments.
@@ -42,44 +33,22 @@ const UPSERT_CARD = `
   ON CONFLICT (id) DO UPDATE SET title = ?2, category_id = ?3, template_id = ?4, pack_item_id = ?5,
     is_indexed = ?6, created_at = ?7, updated_at = ?8, deleted_at = ?9, fields_json = ?10`;
 
-function decodeSummaryRow(row: SummaryRow): CardSummary {
-  return {
-    id: row.id,
-    title: row.title,
-    categoryId: row.category_id,
-    templateId: row.template_id ?? undefined,
-    packItemId: row.pack_item_id ?? undefined,
-    fields: JSON.parse(row.fields_json) as Field[],
-    isIndexed: row.is_indexed === 1,
-    createdAt: row.created_at,
-    updatedAt: row.updated_at,
-    deletedAt: row.deleted_at ?? undefined,
-  };
-}
-
-function decodeCardRow(row: CardRow): Card {
-  return { ...decodeSummaryRow(row), notes: row.notes, scannedText: row.scanned_text };
-}
+const SELECT_CARDS = `SELECT ${CARD_COLUMNS} FROM cards JOIN card_texts ON card_id = id`;
 
 export function createCardRepository(database: SqlDatabase): CardRepository {
   return {
     async listCardSummaries() {
-      const rows = await database.executeSql<SummaryRow>('SELECT * FROM cards');
+      const rows = await database.executeSql<SummaryRow>(`SELECT ${SUMMARY_COLUMNS} FROM cards`);
       return rows.map(decodeSummaryRow);
     },
 
     async listCards() {
-      const rows = await database.executeSql<CardRow>(
-        'SELECT * FROM cards JOIN card_texts ON card_id = id',
-      );
+      const rows = await database.executeSql<CardRow>(`${SELECT_CARDS} ORDER BY row_id`);
       return rows.map(decodeCardRow);
     },
 
     async findCard(cardId) {
-      const [row] = await database.executeSql<CardRow>(
-        'SELECT * FROM cards JOIN card_texts ON card_id = id WHERE id = ?',
-        [cardId],
-      );
+      const [row] = await database.executeSql<CardRow>(`${SELECT_CARDS} WHERE id = ?`, [cardId]);
       return row && decodeCardRow(row);
     },
 
@@ -100,6 +69,7 @@ export function createCardRepository(database: SqlDatabase): CardRepository {
         'INSERT OR REPLACE INTO card_texts (card_id, notes, scanned_text) VALUES (?, ?, ?)',
         [card.id, card.notes, card.scannedText],
       );
+      await indexCard(database, card);
     },
 
     async setDeletedAt(cardId, deletedAt) {

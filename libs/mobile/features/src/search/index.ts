@@ -1,1 +1,2 @@
-export {};
+export * from './searchCards';
+export * from './searchSelectors';
