@@ -55,3 +55,21 @@ it('reads an edited amount back, also after the locale changes', () => {
     { seed: 1 },
   );
 });
+
+it.each([
+  ['12€50', '12.50'],
+  ['12 euros 50', '12.50'],
+  ['1.299€50', '1299.50'],
+])('reads the currency in %s as the decimal separator', (text, expected) => {
+  expect(parseLocalizedAmount(text, 'fr-FR')).toEqual({ ok: true, value: expected });
+});
+
+it.each(['12€500', '12 euros 5', '1 € 299,50'])(
+  'rejects %s, which has a currency between other digits',
+  (text) => {
+    expect(parseLocalizedAmount(text, 'fr-FR')).toEqual({
+      ok: false,
+      reason: 'Enter an amount in digits',
+    });
+  },
+);

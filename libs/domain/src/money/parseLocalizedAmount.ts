@@ -19,6 +19,10 @@ const CURRENCY_SIGN = /[a-z]{0,3}\p{Sc}/gu;
 const WORD = /(\p{L}+)\.?/gu;
 /** Direction marks and other invisible characters in pasted text: U+200E. */
 const FORMAT_CHARACTER = /\p{Cf}/gu;
+/** The text before the first digit and after the last: "-¤" in "-¤12.50". */
+const NON_DIGIT_AFFIX = /^\D+|\D+$/g;
+/** The marked form of "12€50" and "12 euros 50". */
+const CURRENCY_BEFORE_CENTS = /(\d) ?¤ ?(\d\d)$/;
 /** A dash that stands for zero cents: "12,-". */
 const ZERO_CENTS_SUFFIX = /[.,:][-–—]{1,2}$/;
 /** "-5", "5-" or "(5)". */
@@ -44,15 +48,23 @@ function findDecimalIndex(amount: string, locale: string): number {
   return isRepeated || isGroupSeparator ? amount.length : index;
 }
 
-function removeCurrency(text: string): string {
+/** Replaces each currency sign and word with the generic currency sign, "¤". */
+function markCurrency(text: string): string {
   return normalizeDigits(text)
     .toLowerCase()
     .replace(FORMAT_CHARACTER, '')
     .replace('٫', '.')
-    .replace(CURRENCY_SIGN, '')
-    .replace(WORD, (match, word: string) => (CURRENCY_WORDS.has(word) ? '' : match))
+    .replace(CURRENCY_SIGN, '¤')
+    .replace(WORD, (match, word: string) => (CURRENCY_WORDS.has(word) ? '¤' : match));
+}
+
+/** A currency before the cents is the decimal separator. Elsewhere between digits it is kept. */
+function removeCurrency(text: string): string {
+  const amount = markCurrency(text)
+    .replace(NON_DIGIT_AFFIX, (affix) => affix.replaceAll('¤', ''))
     .trim()
     .replace(ZERO_CENTS_SUFFIX, '');
+  return amount.replace(CURRENCY_BEFORE_CENTS, amount.includes('.') ? '$1,$2' : '$1.$2');
 }
 
 /** Parses a typed, pasted or dictated amount to a decimal string with two places. */
