@@ -1,8 +1,8 @@
+import type { RecognizedLine } from '../attachments/recognizedText';
 import type { DateContext } from '../dates/formatDate';
 import {
   omitMissingDetails,
   type DocumentKind,
-  type DocumentLine,
   type ExtractedDetails,
   type Extraction,
 } from './extraction';
@@ -30,7 +30,7 @@ const KIND_PRECEDENCE: readonly KnownDocumentKind[] = [
 ];
 
 /** Classifies recognised text and reads the details of its kind. */
-export function extractDetails(lines: readonly DocumentLine[], options: DateContext): Extraction {
+export function extractDetails(lines: readonly RecognizedLine[], options: DateContext): Extraction {
   const document = parseDocument(lines, options);
   for (const kind of KIND_PRECEDENCE) {
     const { details, isMatch } = READERS[kind](document);
@@ -43,7 +43,7 @@ export function extractDetails(lines: readonly DocumentLine[], options: DateCont
 
 /** Reads `lines` as `kind`, for a document whose kind the user has chosen. */
 export function extractDetailsOfKind(
-  lines: readonly DocumentLine[],
+  lines: readonly RecognizedLine[],
   kind: KnownDocumentKind,
   options: DateContext,
 ): ExtractedDetails {

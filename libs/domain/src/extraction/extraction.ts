@@ -1,15 +1,6 @@
-export interface LineFrame {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
+import type { RecognizedLine } from '../attachments/recognizedText';
 
-/** One box of recognised text. Without frames, the order of the lines is the reading order. */
-export interface DocumentLine {
-  text: string;
-  frame: LineFrame | null;
-}
+export type LineFrame = NonNullable<RecognizedLine['frame']>;
 
 export type DocumentKind = 'identity' | 'receipt' | 'productLabel' | 'policy' | 'unknown';
 
@@ -44,6 +35,8 @@ export interface ExtractedDetail {
   confidence: 'high' | 'low';
   /** Indexes of the input lines that the value was read from. */
   lineIndexes: number[];
+  /** Set on a date that is the purchase date plus a stated duration. */
+  isDerived?: true;
 }
 
 export type ExtractedDetails = Partial<Record<DetailKey, ExtractedDetail>>;

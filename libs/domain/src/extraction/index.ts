@@ -1,8 +1,10 @@
-export * from './extractDetails';
-export type {
-  DetailKey,
-  DocumentKind,
-  DocumentLine,
-  ExtractedDetail,
-  Extraction,
-} from './extraction';
+export { extractDetails } from './extractDetails';
+export type { DetailKey, DocumentKind, ExtractedDetail, Extraction, LineFrame } from './extraction';
+export * from './review/fitRegion';
+export * from './review/matchingCard';
+export * from './review/reminderOffers';
+export * from './review/scannedDocument';
+export * from './review/scanReview';
+export { SCAN_TYPES, SCAN_TYPE_IDS, type ScanTypeId } from './review/scanTypes';
+export * from './review/suggestTitle';
+export * from './review/unrecognizedDraft';

@@ -1,5 +1,5 @@
+import type { RecognizedLine } from '../attachments/recognizedText';
 import type { DateContext } from '../dates/formatDate';
-import type { DocumentLine } from './extraction';
 import { groupRows, type TextRow } from './layout/groupRows';
 import { inferDateOrder, type DateOrderInference } from './values/inferDateOrder';
 
@@ -10,7 +10,7 @@ export interface ParsedDocument extends DateContext {
 }
 
 export function parseDocument(
-  lines: readonly DocumentLine[],
+  lines: readonly RecognizedLine[],
   { locale, today }: DateContext,
 ): ParsedDocument {
   const rows = groupRows(lines);

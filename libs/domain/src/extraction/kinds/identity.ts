@@ -20,6 +20,9 @@ import { findLabelledDate } from '../values/findDates';
 import { findLabelledCode, findLabelledText } from '../values/findLabelledText';
 import type { KindReading } from './kindReading';
 
+/** Further down, a policy or a form can mention a licence or a passport. */
+const TITLE_ROW_COUNT = 4;
+
 /** The field numbers of ISO 18013 driving licences: "1. MORGAN", "4b. 30.11.2031". */
 const LICENCE_FIELDS = {
   familyName: /^1(?:[.,](?!\d)| (?=[a-z])|$)/,
@@ -31,12 +34,20 @@ const LICENCE_FIELDS = {
 
 function findDocumentType(rows: readonly TextRow[]): ExtractedDetail | undefined {
   for (const { type, title } of IDENTITY_TITLES) {
-    const titleRow = rows.find((row) => title.test(row.foldedText));
+    const titleRow = rows.slice(0, TITLE_ROW_COUNT).find((row) => title.test(row.foldedText));
     if (titleRow) {
       return createDetail(type, true, titleRow.cells);
     }
   }
   return undefined;
+}
+
+/** The date parser reads "46" as 2046, which is no year of birth. */
+function findBirthDate(document: ParsedDocument, label: RegExp): ExtractedDetail | undefined {
+  const date = findLabelledDate(document, label);
+  return date && date.value > document.today
+    ? { ...date, value: `19${date.value.slice(2)}` }
+    : date;
 }
 
 function readPrintedFields(
@@ -48,7 +59,7 @@ function readPrintedFields(
   return {
     familyName: findLabelledText(rows, { label: labels.familyName, anyLabel }),
     givenNames: findLabelledText(rows, { label: labels.givenNames, anyLabel }),
-    birthDate: findLabelledDate(document, labels.birthDate),
+    birthDate: findBirthDate(document, labels.birthDate),
     expiryDate: findLabelledDate(document, labels.expiryDate),
     documentNumber: findLabelledCode(rows, { label: labels.documentNumber, anyLabel }),
   };
@@ -77,7 +88,8 @@ export function readIdentity(document: ParsedDocument): KindReading {
     ...omitMissingDetails(readWordedFields(document)),
   };
   // A card payment slip also prints "Visa" and an expiry date, but no date of birth.
-  const hasHolder = isLicence || fields.birthDate !== undefined;
+  const hasHolder =
+    fields.birthDate !== undefined || (isLicence && fields.expiryDate !== undefined);
   return {
     details: { ...fields, documentType },
     isMatch: documentType !== undefined && hasHolder && Object.keys(fields).length >= 2,

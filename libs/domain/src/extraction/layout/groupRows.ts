@@ -1,6 +1,7 @@
+import type { RecognizedLine } from '../../attachments/recognizedText';
 import { foldText } from '../../text/foldText';
 import { normalizeDigits } from '../../text/normalizeDigits';
-import type { DocumentLine, LineFrame } from '../extraction';
+import type { LineFrame } from '../extraction';
 import { getCenterY, straightenFrames } from './straightenFrames';
 
 /** An input line, or one column of a line that is laid out with spaces. */
@@ -77,7 +78,7 @@ function groupFrames(frames: readonly LineFrame[]): IndexedFrame[][] {
   return groups.map((group) => group.sort((first, second) => first.frame.left - second.frame.left));
 }
 
-function groupCells(lines: readonly DocumentLine[]): TextCell[][] {
+function groupCells(lines: readonly RecognizedLine[]): TextCell[][] {
   const frames = lines.flatMap((line) => line.frame ?? []);
   if (frames.length < lines.length) {
     return lines.map((line, lineIndex) => splitCells(line.text, lineIndex));
@@ -90,7 +91,7 @@ function groupCells(lines: readonly DocumentLine[]): TextCell[][] {
 }
 
 /** Joins boxes into rows, top to bottom. Recognisers return a label and its amount separately. */
-export function groupRows(lines: readonly DocumentLine[]): TextRow[] {
+export function groupRows(lines: readonly RecognizedLine[]): TextRow[] {
   return groupCells(lines)
     .filter((cells) => cells.length > 0)
     .map((cells) => ({ cells, foldedText: cells.map((cell) => cell.foldedText).join(' ') }));

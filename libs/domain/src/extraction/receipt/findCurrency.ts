@@ -66,7 +66,7 @@ const REGIONAL_CURRENCIES = new Map<string, Record<string, string> & { default: 
 /** A prefixed dollar sign, a word, or a currency sign: "us$", "eur", "£". */
 const MARKER_TOKEN = /(?:us|r|hk|nz)\$|[a-z]+|[$€£¥₹₩₺₪฿₱₫円]/g;
 /** A row with an amount, or with nothing but a marker: "12.50", "1250", "eur". */
-const AMOUNT_OR_COLUMN_HEADING = /\d[.,]?\d\d|^\S+$/;
+const AMOUNT_OR_COLUMN_HEADING = /\d[.,€]?\d\d|^\S+$/;
 
 function listMarkers(foldedText: string): string[] {
   const tokens = foldedText.match(MARKER_TOKEN) ?? [];

@@ -85,7 +85,9 @@ function computeEndDate(row: TextRow, startDate: CalendarDate): ExtractedDetail 
     return undefined;
   }
   const endDate = addDuration(startDate, COUNT_BY_WORD.get(count) ?? Number(count), unit);
-  return endDate <= MAX_CALENDAR_DATE ? createDetail(endDate, false, row.cells) : undefined;
+  return endDate <= MAX_CALENDAR_DATE
+    ? { ...createDetail(endDate, false, row.cells), isDerived: true }
+    : undefined;
 }
 
 /** Finds the ends of the return window and the warranty. A printed date overrides a duration. */

@@ -43,6 +43,8 @@ const ROLE_LABELS = [
 
 /** A word that is longer than a currency code: "socks". */
 const WORD = /[a-z]{4}/;
+/** The unit in "2100 w". */
+const UNIT_SUFFIX = /[a-z]$/;
 const MIN_DECIMAL_ROW_COUNT = 2;
 
 function isTaxInclusiveTotal(label: string): boolean {
@@ -78,7 +80,7 @@ export function listAmountRows(rows: readonly TextRow[]): AmountRow[] {
         role: classifyRow(row, isBelowLabel ? rows[rowIndex - 1] : undefined),
       };
     }
-    if (hasMinorUnits && !hasCurrencyMarker(row.foldedText)) {
+    if ((hasMinorUnits || UNIT_SUFFIX.test(row.foldedText)) && !hasCurrencyMarker(row.foldedText)) {
       return [];
     }
     const wholeAmount = findAmounts(row.cells, WHOLE_AMOUNT).at(-1);

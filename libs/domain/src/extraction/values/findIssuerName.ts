@@ -8,6 +8,7 @@ import {
 import type { TextCell, TextRow } from '../layout/groupRows';
 import { sliceCell } from '../layout/labelledCells';
 import { computeMedianHeight } from '../layout/straightenFrames';
+import { DECIMAL_AMOUNT, findAmounts } from './findAmounts';
 
 const HEADING_ROW_COUNT = 12;
 const MIN_LETTER_COUNT = 3;
@@ -69,13 +70,22 @@ function isPossibleName({ foldedText }: TextCell): boolean {
   );
 }
 
+function isUpperCase({ text }: TextCell): boolean {
+  return text === text.toUpperCase();
+}
+
 /** A logo stacks the words of a name on short lines of a similar size. */
 function isStackedName(upperCell: TextCell, lowerCell: TextCell): boolean {
   if (!upperCell.frame || !lowerCell.frame || LEGAL_FORM.test(upperCell.foldedText)) {
     return false;
   }
   const isShort = [upperCell, lowerCell].every((cell) => LOGO_LINE.test(cell.foldedText));
-  return isShort && lowerCell.frame.height >= upperCell.frame.height * MIN_STACKED_HEIGHT_RATIO;
+  const isSameCase = isUpperCase(upperCell) === isUpperCase(lowerCell);
+  return (
+    isShort &&
+    isSameCase &&
+    lowerCell.frame.height >= upperCell.frame.height * MIN_STACKED_HEIGHT_RATIO
+  );
 }
 
 function isContinuation(upperCell: TextCell | undefined, lowerCell: TextCell | undefined): boolean {
@@ -130,6 +140,7 @@ export function findIssuerName(
 ): ExtractedDetail | undefined {
   const headingCells = rows
     .slice(0, HEADING_ROW_COUNT)
+    .filter((row) => findAmounts(row.cells.slice(1), DECIMAL_AMOUNT).length === 0)
     .filter((row) => !anyLabel?.test(row.cells[0]?.foldedText ?? ''))
     .flatMap((row) => row.cells.filter((cell) => !anyLabel?.test(cell.foldedText)))
     .map(trimToName);
@@ -150,6 +161,6 @@ export function findIssuerName(
   }
   const nameCells = listNameCells(best.cell, headingCells);
   const name = nameCells.map((cell) => cell.text.replace(DECORATION, '')).join(' ');
-  const isFirstLine = nameCells[0]?.lineIndex === rows[0]?.cells[0]?.lineIndex;
+  const isFirstLine = nameCells.at(-1)?.lineIndex === rows[0]?.cells[0]?.lineIndex;
   return createDetail(name, isFirstLine || scoreWording(best.cell, webDomains) > 0, nameCells);
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './readScan';
+export * from './saveScan';
+export * from './scanSelectors';

@@ -1,0 +1,15 @@
+import { joinLines, type RecognizedLine } from '../../attachments/recognizedText';
+import { truncateText } from '../../attachments/truncateText';
+import { MAX_NOTES_LENGTH } from '../../cards/card';
+import { createBlankDraft, type CardDraft } from '../../cards/cardDraft';
+
+/** The draft that the editor opens for a document of no known kind. */
+export function createUnrecognizedDraft(
+  cardId: string,
+  lines: readonly RecognizedLine[],
+): CardDraft {
+  return {
+    ...createBlankDraft(cardId),
+    notes: truncateText(joinLines(lines).trim(), MAX_NOTES_LENGTH),
+  };
+}

@@ -1,0 +1,42 @@
+import {
+  ActionButton,
+  AlertBanner,
+  AppIcon,
+  AppText,
+  ScreenFooter,
+  SPACING,
+  type ActionButtonProps,
+} from '@holdall/ui';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export function ReviewFooter({
+  saveFailure,
+  ...buttonProps
+}: ActionButtonProps & { saveFailure?: string }): ReactElement {
+  return (
+    <ScreenFooter>
+      {saveFailure === undefined ? (
+        <View style={styles.privacyNote}>
+          <AppIcon icon={Lock} size={13} color="sensitiveText" />
+          <AppText variant="caption" color="secondaryText">
+            Read on this phone
+          </AppText>
+        </View>
+      ) : (
+        <AlertBanner tone="danger" title="Not saved" message={saveFailure} />
+      )}
+      <ActionButton {...buttonProps} />
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { enterText, openTab, pressButton, setOutcome } from '../e2e/preview';
+import { defineScreenshot } from './defineScreenshot';
+
+async function openScanCamera(page: Page) {
+  await openTab(page, 'Add');
+  await pressButton(page, /^Scan it/);
+}
+
+async function takeScan(page: Page) {
+  await openScanCamera(page);
+  await pressButton(page, 'Take photo');
+}
+
+function defineReviewScreenshot(
+  name: string,
+  cameraDocument: string,
+  reachState?: (page: Page) => Promise<unknown>,
+) {
+  defineScreenshot(name, { sample: 'empty', cameraDocument }, async (page) => {
+    await takeScan(page);
+    await page.getByText('Check the details').waitFor();
+    await reachState?.(page);
+  });
+}
+
+defineScreenshot('scan-camera', { sample: 'empty', cameraDocument: 'passport' }, openScanCamera);
+defineReviewScreenshot('scan-receipt', 'receipt');
+defineReviewScreenshot('scan-passport', 'passport');
+defineReviewScreenshot('scan-label', 'productLabel');
+defineReviewScreenshot('scan-policy', 'policy', (page) =>
+  page.getByRole('checkbox', { name: /Policy number/ }).click(),
+);
+defineReviewScreenshot('scan-check-value', 'receipt', (page) =>
+  pressButton(page, 'Check Return by'),
+);
+defineReviewScreenshot('scan-kind', 'receipt', (page) =>
+  pressButton(page, 'Change the kind of document'),
+);
+defineReviewScreenshot('scan-title', 'receipt', (page) => pressButton(page, /Card title/));
+
+defineReviewScreenshot('scan-invalid-value', 'receipt', async (page) => {
+  await pressButton(page, 'Edit Total');
+  await enterText(page, 'Total', '90.505');
+  await pressButton(page, 'Confirm');
+});
+
+defineReviewScreenshot('scan-no-details', 'receipt', async (page) => {
+  await pressButton(page, 'Change the kind of document');
+  await page.getByRole('radio', { name: 'Passport' }).click();
+});
+
+defineReviewScreenshot('scan-retake', 'receipt', async (page) => {
+  await page.getByRole('switch', { name: 'Remind me' }).click();
+  await pressButton(page, 'Retake');
+});
+
+defineReviewScreenshot('scan-save-failed', 'receipt', async (page) => {
+  await setOutcome(page, 'database', 'full');
+  await pressButton(page, 'Save card');
+  await page.getByText('Not saved').waitFor();
+});
+
+defineReviewScreenshot('scan-match', 'policy', async (page) => {
+  await pressButton(page, 'Edit Renewal date');
+  await enterText(page, 'Renewal date', '18 Oct 2026');
+  await pressButton(page, 'Confirm');
+  await pressButton(page, 'Save card');
+  await pressButton(page, 'Back');
+  await takeScan(page);
+  await page.getByText('Update card').waitFor();
+});
+
+defineScreenshot('scan-no-text', { sample: 'empty', cameraDocument: 'blank' }, async (page) => {
+  await takeScan(page);
+  await page.getByText('No text found').waitFor();
+});
+
+defineScreenshot('scan-unrecognised', { sample: 'empty', cameraDocument: 'note' }, async (page) => {
+  await takeScan(page);
+  await page.getByText('New card').waitFor();
+});
