@@ -8,7 +8,7 @@ export interface SensitiveCardSample {
    * notes, scanned text, labels, options and other values repeat the sensitive codes.
    */
   card: Card;
-  /** The current code, a code that Renew kept, and the sensitive key date in three written forms. */
+  /** The current code, a code that Renew kept, and the sensitive key date as stored and shown. */
   sensitiveValues: string[];
 }
 
@@ -78,7 +78,7 @@ export const sensitiveCardArbitrary: fc.Arbitrary<SensitiveCardSample> = fc
           notes: `Call first.\n${getMention()}\n${getMention()} on ${dateText}`,
           scannedText: getMention(),
         });
-        return { card, sensitiveValues: [code, previousCode, ...SENSITIVE_DATE_FORMS] };
+        return { card, sensitiveValues: [code, previousCode, '2027-08-23', '23 Aug'] };
       }),
   );
 

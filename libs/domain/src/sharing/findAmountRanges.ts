@@ -34,10 +34,6 @@ function isBesideCurrency(text: string, { start, end }: OmittedRange): boolean {
 
 /** Finds a stored `amount` with any separators, and without its trailing zeros. */
 export function findAmountRanges(text: string, amount: string): OmittedRange[] {
-  // Most texts lack the first digit, and compiling the pattern is the main cost.
-  if (!text.includes(amount.charAt(0))) {
-    return [];
-  }
   return [...text.matchAll(buildAmountPattern(amount))]
     .map((match) => ({ start: match.index, end: match.index + match[0].length }))
     .filter(

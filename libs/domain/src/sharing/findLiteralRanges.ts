@@ -1,18 +1,8 @@
-import { foldText } from '../text/foldText';
-import { normalizeDigits } from '../text/normalizeDigits';
 import type { OmittedRange } from './omitRanges';
+import { toLiteral } from './toLiteral';
 
-/** A shorter value, such as the size "32", occurs in unrelated text too often. */
-const MIN_LITERAL_LENGTH = 4;
-/** Spaces, punctuation, symbols and invisible characters: " -" in "qp -77". */
-const NON_ALPHANUMERIC = /[^\p{L}\p{N}]+/gu;
 /** A code point and its combining accents: "e" followed by U+0301. */
 const ACCENTED_CHARACTER = /[\s\S][\u0300-\u036f]*/gu;
-
-/** Keeps the letters and digits, without case or accents: "QP 771-0452" becomes "qp7710452". */
-export function toLiteral(text: string): string {
-  return foldText(normalizeDigits(text)).replace(NON_ALPHANUMERIC, '');
-}
 
 /** Element N is the range in `text` that produces code unit N of `toLiteral(text)`. */
 function listSourceRanges(text: string): OmittedRange[] {
@@ -45,14 +35,8 @@ export function findLiteralRanges(text: string, literals: string[]): OmittedRang
     return [];
   }
   const textLiteral = toLiteral(text);
-  const presentLiterals = literals.filter(
-    (literal) => literal.length >= MIN_LITERAL_LENGTH && textLiteral.includes(literal),
-  );
-  if (presentLiterals.length === 0) {
-    return [];
-  }
   const sourceRanges = listSourceRanges(text);
-  return presentLiterals.flatMap((literal) =>
+  return literals.flatMap((literal) =>
     listOccurrenceIndexes(textLiteral, literal).map((index) => ({
       start: sourceRanges[index]?.start ?? 0,
       end: sourceRanges[index + literal.length - 1]?.end ?? text.length,

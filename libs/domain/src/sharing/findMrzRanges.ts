@@ -1,11 +1,10 @@
 import type { OmittedRange } from './omitRanges';
 
-// The shortest machine-readable zone (MRZ) line has 30 characters; recognition can drop a few.
-
-/** A line that is long enough to hold an MRZ line. */
-const LONG_LINE = /^.{24,}$/gm;
+/** The shortest machine-readable zone (MRZ) line has 30 characters; recognition can drop a few. */
+const MIN_LINE_LENGTH = 24;
+const LINE = /.+/g;
 /** "P<UTOERIKSSON<<ANNA<MARIA<<<<". Recognition also reads the filler as "«" or "‹". */
-const MRZ_CHARACTER_RUN = /[a-z0-9<«‹]{24}/i;
+const MRZ_CHARACTER_RUN = new RegExp(`[a-z0-9<«‹]{${MIN_LINE_LENGTH}}`, 'i');
 /** Fillers that end a value or pad a line: "N<<", "<<<<<". */
 const FILLER_SEQUENCE = /[a-z0-9][<«‹]{2}|[<«‹]{5}/i;
 /** Birth date, sex and expiry date with check digits, on a line that may have no filler: "7408122F1204159". */
@@ -22,7 +21,10 @@ function isMrzLine(line: string): boolean {
 
 /** Matches by shape and ignores check digits, because a misread line is still sensitive. */
 export function findMrzRanges(text: string): OmittedRange[] {
-  return [...text.matchAll(LONG_LINE)]
+  if (text.length < MIN_LINE_LENGTH) {
+    return [];
+  }
+  return [...text.matchAll(LINE)]
     .filter(([line]) => isMrzLine(line))
     .map((match) => ({ start: match.index, end: match.index + match[0].length }));
 }

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { DATE_STOP_WORDS, MONTH_NUMBER_BY_NAME, ORDINAL_WORDS } from '../dates/dateWords';
-import { toLiteral } from './findLiteralRanges';
 import type { OmittedRange } from './omitRanges';
+import { toLiteral } from './toLiteral';
 
 /** A run of digits or of letters: "07MAR85" has "07", "MAR" and "85". */
 const TOKEN = /\p{Nd}+|[\p{L}\u0300-\u036f]+/gu;
@@ -18,11 +18,6 @@ const UNSEPARATED_DATES = [
 
 interface Token extends OmittedRange {
   word: string;
-}
-
-export interface WrittenDate extends OmittedRange {
-  /** Every date that the range can mean, in any component order and century. */
-  candidates: CalendarDate[];
 }
 
 /** Joins "twenty" and "first", and the two languages of a passport's "MAR/MARS". */
@@ -76,23 +71,36 @@ function listCandidates([first = '', second = '', third = '']: string[]): Calend
   ];
 }
 
-/** Finds each range that can be read as a full date. The writer's locale is unknown. */
-export function findWrittenDates(text: string): WrittenDate[] {
+/** `words` is the three components of a date, or one word without separators. */
+function parseWords(words: string[]): CalendarDate[] {
+  if (words.length === 1) {
+    return UNSEPARATED_DATES.flatMap((pattern) =>
+      listCandidates(pattern.exec(words.join(''))?.slice(1) ?? []),
+    );
+  }
+  return words.length === 3 ? listCandidates(words) : [];
+}
+
+/** Returns every date that the whole of `text` can mean, in any component order and century. */
+export function listDateReadings(text: string): CalendarDate[] {
+  return parseWords(listTokens(text).map((token) => token.word));
+}
+
+/** Finds each range that can mean one of `dates`. The writer's locale is unknown. */
+export function findDateRanges(text: string, dates: CalendarDate[]): OmittedRange[] {
+  if (dates.length === 0) {
+    return [];
+  }
   const tokens = listTokens(text);
-  return tokens.flatMap(({ word, start, end }, index) => {
-    const components = tokens.slice(index, index + 3);
-    const separatedDate = {
-      start,
-      end: components.at(-1)?.end ?? end,
-      candidates: listCandidates(components.map((component) => component.word)),
-    };
-    const unseparatedDate = {
-      start,
-      end,
-      candidates: UNSEPARATED_DATES.flatMap((pattern) =>
-        listCandidates(pattern.exec(word)?.slice(1) ?? []),
-      ),
-    };
-    return [separatedDate, unseparatedDate].filter(({ candidates }) => candidates.length > 0);
-  });
+  const words = tokens.map((token) => token.word);
+  return tokens.flatMap(({ start }, index) =>
+    [1, 3]
+      .filter((wordCount) =>
+        parseWords(words.slice(index, index + wordCount)).some((date) => dates.includes(date)),
+      )
+      .map((wordCount) => ({
+        start,
+        end: Math.max(...tokens.slice(index, index + wordCount).map(({ end }) => end)),
+      })),
+  );
 }
