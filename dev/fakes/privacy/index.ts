@@ -81,7 +81,7 @@ function createFakeNativeWindow(): FakeNativeWindow {
     setAppearance(appearance) {
       this.appearance = appearance;
     },
-    dismissContentScreens() {
+    async dismissContentScreens() {
       this.dismissalCount += 1;
     },
   };

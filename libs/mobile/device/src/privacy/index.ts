@@ -1,9 +1,18 @@
 import type { PrivacyServices } from '@holdall/services';
-import { Appearance } from 'react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Appearance, Platform } from 'react-native';
 import NativeFieldClipboard from '../specs/NativeFieldClipboard';
 import NativeScreenPrivacy from '../specs/NativeScreenPrivacy';
 import { deviceAuthenticator } from './deviceAuthenticator';
 import { deviceErrorMonitor } from './deviceErrorMonitor';
+
+async function dismissContentScreens(): Promise<void> {
+  if (Platform.OS === 'android') {
+    await DateTimePickerAndroid.dismiss('date');
+  } else {
+    NativeScreenPrivacy?.dismissContentScreens();
+  }
+}
 
 export function createPrivacyServices(): PrivacyServices {
   return {
@@ -17,7 +26,7 @@ export function createPrivacyServices(): PrivacyServices {
     nativeWindow: {
       setAppearance: (appearance) =>
         Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
-      dismissContentScreens: () => NativeScreenPrivacy?.dismissContentScreens(),
+      dismissContentScreens,
     },
   };
 }

@@ -42,14 +42,13 @@ function describeBackgroundPeriod(
 }
 
 function lockIfTimedOut({ startTime, timeoutMinutes }: BackgroundPeriod): SyncThunk {
-  return (dispatch, getState, { clock, nativeWindow }) => {
+  return (dispatch, getState, { clock }) => {
     const { settings, status } = selectAppLock(getState());
     const elapsedTime = clock.getNow().getTime() - startTime;
     // A negative elapsedTime means that the clock was set back.
     const hasTimedOut = elapsedTime < 0 || elapsedTime >= minutesToMilliseconds(timeoutMinutes);
     if (settings.isEnabled && status === 'unlocked' && hasTimedOut) {
       dispatch(setLockStatus('locked'));
-      nativeWindow.dismissContentScreens();
     }
   };
 }
@@ -70,11 +69,16 @@ export function startAutoLock({
   dependencies,
   startListening,
 }: FeatureContext): void {
-  const { clock, keyValueStore, platform } = dependencies;
+  const { clock, keyValueStore, nativeWindow, platform } = dependencies;
   const settings = readPersistedValue(keyValueStore, PERSISTED_APP_LOCK);
   dispatch(setLockSettings(settings));
   dispatch(setLockStatus(settings.isEnabled ? 'locked' : 'unlocked'));
   startListening({ actionCreator: completeLaunch, effect: () => dispatch(handleAppOpened()) });
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsAppLocked(state) && !selectIsAppLocked(previousState),
+    effect: () => nativeWindow.dismissContentScreens(),
+  });
 
   let currentPeriod: BackgroundPeriod | undefined;
   startListening({

@@ -7,13 +7,16 @@ import type { AppThunk } from '../store/types';
 import { selectIsAppLockEnabled } from './appLockSlice';
 import { authenticateOwner } from './appLockThunks';
 
-/** MMKV keeps its open file, which holds the purchase, in this child of the data directory. */
-const KEY_VALUE_DIRECTORY_NAME = 'mmkv';
+/**
+ * Children of the data directory. `mmkv` has the open file that holds the purchase. iOS owns
+ * `Inbox` and can refuse its deletion; incoming files are moved out of it on arrival.
+ */
+const RETAINED_DIRECTORY_NAMES = ['mmkv', 'Inbox'];
 
 async function listErasablePaths(fileSystem: FileSystem, directory: string): Promise<string[]> {
   const names = await fileSystem.listDirectory(directory);
   return names
-    .filter((name) => name !== KEY_VALUE_DIRECTORY_NAME)
+    .filter((name) => !RETAINED_DIRECTORY_NAMES.includes(name))
     .map((name) => `${directory}/${name}`);
 }
 

@@ -34,6 +34,17 @@ async function pressUnlock({ fakes }: TestStore) {
   await pressButton('Unlock with Face ID');
 }
 
+function tapNotification({ fakes, clock }: TestStore) {
+  const target = { cardId: CARD.id, reminderId: crypto.randomUUID() };
+  return runAndSettle(() =>
+    fakes.notifier.emitEvent('open', {
+      id: 'notification',
+      fireAt: clock.getNow().toISOString(),
+      payload: { title: CARD.title, body: '', target },
+    }),
+  );
+}
+
 it('shows only the lock screen at launch', async () => {
   await relaunchApp(await renderWithAppLock());
 
@@ -67,4 +78,21 @@ it('keeps an open draft', async () => {
   await pressUnlock(app);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tumble dryer');
+});
+
+it('hides the card of a tapped notification', async () => {
+  const app = await relaunchApp(await renderWithAppLock());
+
+  await tapNotification(app);
+
+  expect(screen.queryByText('Salt goes on the left')).toBeNull();
+});
+
+it('shows the card of a tapped notification after unlocking', async () => {
+  const app = await relaunchApp(await renderWithAppLock());
+  await tapNotification(app);
+
+  await pressUnlock(app);
+
+  expect(screen.getByText('Salt goes on the left')).toBeOnTheScreen();
 });

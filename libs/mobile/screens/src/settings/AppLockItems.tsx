@@ -23,13 +23,11 @@ function useLockSummary(): string {
   const { settings, method } = useAppSelector(selectAppLock);
   const { title, name } = useMethodDescription();
   if (method === 'none') {
-    return settings.isEnabled
-      ? `Paused: your phone has no ${name}`
-      : `Needs a ${name} on your phone`;
+    return settings.isEnabled ? `Paused until you set a ${name}` : `Needs a ${name} on your phone`;
   }
   return settings.isEnabled
     ? `${title}, ${formatTimeout(settings.timeoutMinutes).toLowerCase()}`
-    : `Open Holdall with ${name}`;
+    : `Require ${name}`;
 }
 
 function PasscodeRequiredSheet({ onClose }: { onClose: () => void }): ReactElement {

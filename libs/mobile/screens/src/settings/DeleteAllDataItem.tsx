@@ -42,7 +42,7 @@ function DeleteAllDataSheet({ onClose }: { onClose: () => void }): ReactElement 
       {failureMessage === undefined ? (
         <AlertBanner
           title="What stays"
-          message="Your purchase, any exports you’ve saved, and any cloud backup. To remove that too, delete it under Backup first."
+          message="Your purchase, exports you’ve saved, and any cloud backup with its recovery key. To remove a backup, delete it under Backup first."
         />
       ) : (
         <AlertBanner tone="danger" message={failureMessage} />

@@ -18,8 +18,11 @@ export interface DeviceAuthenticator {
 export interface NativeWindow {
   /** Sets the colour scheme of the keyboard, system sheets and the app switcher cover. */
   setAppearance(appearance: Settings['appearance']): void;
-  /** Closes the document viewer and the share sheet, which iOS presents above the lock screen. */
-  dismissContentScreens(): void;
+  /**
+   * Closes the native screens that would show vault content above the lock screen: the document
+   * viewer and share sheet on iOS, and the date picker on Android.
+   */
+  dismissContentScreens(): Promise<void>;
 }
 
 export interface ErrorMonitor {
