@@ -56,6 +56,14 @@ it('cuts scanned text to whole words on one line around the match', () => {
   );
 });
 
+it('cuts scanned text around the rarest query word', () => {
+  const scannedText = 'RED APPLES 2.10\nRED ONIONS 0.95\nWHOLEMEAL BREAD 1.40\nRED KETTLE 24.00';
+
+  expect(formatSnippet({ scannedText }, 'red kettle')).toBe(
+    'Scanned text: …1.40 [RED] [KETTLE] 24.00',
+  );
+});
+
 it('cuts between surrogate pairs', () => {
   const notes = `${'𠮷'.repeat(20)}の保証書${'𠮷'.repeat(20)}`;
 

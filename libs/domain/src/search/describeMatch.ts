@@ -102,7 +102,11 @@ function buildFieldSnippet(field: Field, clauses: QueryClause[], locale: string)
 }
 
 function buildBodySnippet(source: SnippetSource, missingWords: string[]): MatchSnippet {
-  const [anchor] = missingWords.flatMap((word) => source.rangesByWord.get(word) ?? []);
+  // The rarest word is the likeliest to be in the passage that the user means.
+  const [anchor] = missingWords
+    .map((word) => source.rangesByWord.get(word) ?? [])
+    .sort((left, right) => left.length - right.length)
+    .flat();
   return {
     label: [{ text: source.label, isMatch: false }],
     value: highlightMatch(source, { ...BODY_EXCERPT, anchor }),

@@ -35,30 +35,31 @@ function splitRun(run: string): string[] {
   return isAsciiText(run) ? [run] : run.split(UNSPACED_CHARACTER);
 }
 
-/**
- * The one normalisation behind the index, the query and the highlighter. Tokens are joined across
- * punctuation ("Wi-Fi"), and across a space next to a number ("SN 4471").
- */
+/** Tokens are joined across punctuation ("Wi-Fi"), and across a space beside a number ("SN 4471"). */
+function createToken(
+  text: string,
+  { source, start, isNumber }: Pick<Token, 'source' | 'start' | 'isNumber'>,
+  previous: Token | undefined,
+): Token {
+  const gap = previous ? text.slice(previous.start + previous.source.length, start) : '';
+  const hasSpaceBefore = WHITESPACE.test(gap);
+  const isCodeGap = (isNumber || previous?.isNumber === true) && CODE_GAP.test(gap);
+  const isJoined = previous !== undefined && (!hasSpaceBefore || isCodeGap);
+  return { source, start, folded: foldToken(source), isNumber, hasSpaceBefore, isJoined };
+}
+
+/** The one normalisation behind the index, the query and the highlighter. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
-
-  function appendToken(source: string, start: number, isNumber: boolean): void {
-    const folded = foldToken(source);
-    if (folded === '') {
-      return;
-    }
-    const previous = tokens.at(-1);
-    const gap = previous ? text.slice(previous.start + previous.source.length, start) : '';
-    const hasSpaceBefore = WHITESPACE.test(gap);
-    const isCodeGap = (isNumber || previous?.isNumber === true) && CODE_GAP.test(gap);
-    const isJoined = previous !== undefined && (!hasSpaceBefore || isCodeGap);
-    tokens.push({ source, start, folded, isNumber, hasSpaceBefore, isJoined });
-  }
-
-  for (const match of text.matchAll(CHARACTER_RUN)) {
+  // matchAll would clone the expression for every text.
+  for (let match = CHARACTER_RUN.exec(text); match; match = CHARACTER_RUN.exec(text)) {
+    const isNumber = match[1] !== undefined;
     let start = match.index;
     for (const source of splitRun(match[0])) {
-      appendToken(source, start, match[1] !== undefined);
+      const token = createToken(text, { source, start, isNumber }, tokens.at(-1));
+      if (token.folded !== '') {
+        tokens.push(token);
+      }
       start += source.length;
     }
   }

@@ -27,8 +27,7 @@ export function FilteredCards({ filters, onClearFilters }: FilteredCardsProps): 
   }
   return (
     <CardSection
-      // Other filters start at the top of the list.
-      key={JSON.stringify(filters)}
+      scrollResetKey={JSON.stringify(filters)}
       title={formatCount(cards.length, 'card')}
       cards={cards}
     />

@@ -6,10 +6,17 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { SearchNotice } from './SearchNotice';
 
+const MAX_QUOTED_LENGTH = 22;
+
 interface NoResultsProps {
   query: string;
   filters: SearchFilters;
   onClearFilters: () => void;
+}
+
+function abbreviateQuery(query: string): string {
+  const prefix = [...query].slice(0, MAX_QUOTED_LENGTH).join('');
+  return prefix === query ? query : `${prefix.trimEnd()}…`;
 }
 
 export function NoResults({ query, filters, onClearFilters }: NoResultsProps): ReactElement {
@@ -34,7 +41,7 @@ export function NoResults({ query, filters, onClearFilters }: NoResultsProps): R
           : 'Try fewer words, or save it for next time.'
       }
     >
-      <ActionButton label={`Create card titled “${query}”`} onPress={openEditor} />
+      <ActionButton label={`Create card titled “${abbreviateQuery(query)}”`} onPress={openEditor} />
       {isFiltered && (
         <ActionButton label="Clear filters" variant="secondary" onPress={onClearFilters} />
       )}

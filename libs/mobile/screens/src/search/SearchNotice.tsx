@@ -1,7 +1,9 @@
 import { CardFan, EmptyView, ScreenScrollView, type IconComponent } from '@holdall/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 660;
 
 interface SearchNoticeProps {
   icon: IconComponent;
@@ -10,14 +12,15 @@ interface SearchNoticeProps {
   children?: ReactNode;
 }
 
-/** Replaces the list. While the keyboard is open, it is compact so that its actions stay visible. */
+/** Replaces the list. It omits its illustration when that would push the actions out of view. */
 export function SearchNotice({ icon, ...viewProps }: SearchNoticeProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isWindowTall = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <ScreenScrollView contentStyle={isKeyboardVisible && styles.topAligned}>
       <EmptyView
         {...viewProps}
-        illustration={!isKeyboardVisible && <CardFan center={{ icon }} />}
+        illustration={isWindowTall && !isKeyboardVisible && <CardFan center={{ icon }} />}
       />
     </ScreenScrollView>
   );

@@ -41,7 +41,7 @@ export function SearchResultList({
       <SearchNotice
         icon={TriangleAlert}
         title="Search didn’t work"
-        message="Your cards haven’t changed. If it happens again, close and reopen Holdall."
+        message="If this keeps happening, close and reopen Holdall."
       >
         <ActionButton label="Try again" onPress={retrySearch} />
       </SearchNotice>
@@ -55,6 +55,7 @@ export function SearchResultList({
       sections={sections}
       getItemKey={(card) => card.id}
       renderItem={(card) => <SearchResultRow card={card} query={state.request.query} />}
+      scrollResetKey={JSON.stringify([query, filters])}
       onEndReached={loadNextPage}
     />
   );
