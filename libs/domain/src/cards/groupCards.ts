@@ -3,36 +3,117 @@ import { compareStrings } from '../text/compareStrings';
 import type { CardSummary } from './card';
 import { findPrimaryKeyDate } from './keyDates';
 
-export type CardGroups = Record<'upcoming' | 'expired' | 'undated', CardSummary[]>;
+type GroupName = 'upcoming' | 'expired' | 'undated';
+
+export type CardGroups = Record<GroupName, CardSummary[]>;
+
+/** The arguments and the result of groupCards. */
+export interface CardGrouping {
+  cards: readonly CardSummary[];
+  today: CalendarDate;
+  groups: CardGroups;
+}
 
 interface SortEntry {
   card: CardSummary;
+  groupName: GroupName;
   /** Empty for a card without a key date. */
   keyDate: CalendarDate;
 }
 
-function sortEntries(entries: SortEntry[], dateDirection: 1 | -1): CardSummary[] {
-  return entries
-    .sort(
-      (left, right) =>
-        dateDirection * compareStrings(left.keyDate, right.keyDate) ||
-        compareStrings(right.card.updatedAt, left.card.updatedAt),
-    )
-    .map((entry) => entry.card);
+/** Each removal or insertion is linear, so a larger change is cheaper to sort from scratch. */
+const MAX_INCREMENTAL_CHANGE_COUNT = 100;
+
+function toSortEntry(card: CardSummary, today: CalendarDate): SortEntry {
+  const keyDate = findPrimaryKeyDate(card, today)?.value;
+  if (keyDate === undefined) {
+    return { card, groupName: 'undated', keyDate: '' };
+  }
+  return { card, groupName: keyDate < today ? 'expired' : 'upcoming', keyDate };
+}
+
+/** Both entries belong to the same group. */
+function compareEntries(left: SortEntry, right: SortEntry): number {
+  const dateDirection = left.groupName === 'expired' ? -1 : 1;
+  return (
+    dateDirection * compareStrings(left.keyDate, right.keyDate) ||
+    compareStrings(right.card.updatedAt, left.card.updatedAt)
+  );
 }
 
 /** Upcoming dates ascend and expired dates descend; ties put the latest update first. */
 export function groupCards(cards: readonly CardSummary[], today: CalendarDate): CardGroups {
-  const entries = cards.map((card) => ({
-    card,
-    keyDate: findPrimaryKeyDate(card, today)?.value ?? '',
-  }));
-  const upcomingEntries = entries.filter(({ keyDate }) => keyDate >= today);
-  const expiredEntries = entries.filter(({ keyDate }) => keyDate !== '' && keyDate < today);
-  const undatedEntries = entries.filter(({ keyDate }) => keyDate === '');
+  const entries = cards.map((card) => toSortEntry(card, today));
+  function listGroup(groupName: GroupName): CardSummary[] {
+    return entries
+      .filter((entry) => entry.groupName === groupName)
+      .sort(compareEntries)
+      .map((entry) => entry.card);
+  }
   return {
-    upcoming: sortEntries(upcomingEntries, 1),
-    expired: sortEntries(expiredEntries, -1),
-    undated: sortEntries(undatedEntries, 1),
+    upcoming: listGroup('upcoming'),
+    expired: listGroup('expired'),
+    undated: listGroup('undated'),
   };
+}
+
+/** Returns what remains of each list without their common prefix and suffix. */
+function diffCards(
+  previousCards: readonly CardSummary[],
+  cards: readonly CardSummary[],
+): { removedCards: CardSummary[]; addedCards: CardSummary[] } {
+  let start = 0;
+  let previousEnd = previousCards.length;
+  let end = cards.length;
+  while (start < end && previousCards[start] === cards[start]) {
+    start += 1;
+  }
+  while (start < end && previousCards[previousEnd - 1] === cards[end - 1]) {
+    previousEnd -= 1;
+    end -= 1;
+  }
+  return {
+    removedCards: previousCards.slice(start, previousEnd),
+    addedCards: cards.slice(start, end),
+  };
+}
+
+function findInsertionIndex(group: CardSummary[], entry: SortEntry, today: CalendarDate): number {
+  let low = 0;
+  let high = group.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const middleCard = group[middle];
+    if (middleCard && compareEntries(toSortEntry(middleCard, today), entry) <= 0) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Groups like groupCards, but after a small change moves only the cards that changed. */
+export function regroupCards(
+  previous: CardGrouping,
+  cards: readonly CardSummary[],
+  today: CalendarDate,
+): CardGroups {
+  const { removedCards, addedCards } = diffCards(previous.cards, cards);
+  const changeCount = removedCards.length + addedCards.length;
+  if (today !== previous.today || changeCount > MAX_INCREMENTAL_CHANGE_COUNT) {
+    return groupCards(cards, today);
+  }
+  const { upcoming, expired, undated } = previous.groups;
+  const groups = { upcoming: [...upcoming], expired: [...expired], undated: [...undated] };
+  for (const card of removedCards) {
+    const group = groups[toSortEntry(card, today).groupName];
+    group.splice(group.indexOf(card), 1);
+  }
+  for (const card of addedCards) {
+    const entry = toSortEntry(card, today);
+    const group = groups[entry.groupName];
+    group.splice(findInsertionIndex(group, entry, today), 0, card);
+  }
+  return groups;
 }

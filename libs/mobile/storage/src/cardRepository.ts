@@ -3,10 +3,11 @@ import type { SqlDatabase } from '@holdall/services';
 import {
   CARD_COLUMNS,
   decodeCardRow,
-  decodeSummaryRow,
-  SUMMARY_COLUMNS,
+  decodeSummary,
+  encodeFields,
+  SUMMARY_JSON,
   type CardRow,
-  type SummaryRow,
+  type SummaryTuple,
 } from './cardRows';
 import { indexCard } from './searchIndex';
 
@@ -33,13 +34,19 @@ const UPSERT_CARD = `
   ON CONFLICT (id) DO UPDATE SET title = ?2, category_id = ?3, template_id = ?4, pack_item_id = ?5,
     is_indexed = ?6, created_at = ?7, updated_at = ?8, deleted_at = ?9, fields_json = ?10`;
 
+// Every result cell is a separate call between SQLite and JavaScript, so launch reads one cell.
+const SELECT_SUMMARIES = `
+  SELECT concat('[', group_concat(${SUMMARY_JSON}), ']') AS summaries_json FROM cards`;
+
 const SELECT_CARDS = `SELECT ${CARD_COLUMNS} FROM cards JOIN card_texts ON card_id = id`;
 
 export function createCardRepository(database: SqlDatabase): CardRepository {
   return {
     async listCardSummaries() {
-      const rows = await database.executeSql<SummaryRow>(`SELECT ${SUMMARY_COLUMNS} FROM cards`);
-      return rows.map(decodeSummaryRow);
+      const rows = await database.executeSql<{ summaries_json: string }>(SELECT_SUMMARIES);
+      return rows
+        .flatMap((row) => JSON.parse(row.summaries_json) as SummaryTuple[])
+        .map(decodeSummary);
     },
 
     async listCards() {
@@ -63,7 +70,7 @@ export function createCardRepository(database: SqlDatabase): CardRepository {
         card.createdAt,
         card.updatedAt,
         card.deletedAt ?? null,
-        JSON.stringify(card.fields),
+        encodeFields(card.fields),
       ]);
       await database.executeSql(
         'INSERT OR REPLACE INTO card_texts (card_id, notes, scanned_text) VALUES (?, ?, ?)',

@@ -1,4 +1,13 @@
-import { compareStrings, groupCards, isLimitReached, type CardSummary } from '@holdall/domain';
+import {
+  compareStrings,
+  groupCards,
+  isLimitReached,
+  regroupCards,
+  type CalendarDate,
+  type CardGrouping,
+  type CardGroups,
+  type CardSummary,
+} from '@holdall/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from '../app/appSlice';
 import { selectCategories } from '../categories/categoriesSlice';
@@ -31,7 +40,20 @@ export const selectDeletedCards = createSelector([selectAllCards], (cards) =>
     .sort((left, right) => compareStrings(right.deletedAt, left.deletedAt)),
 );
 
-export const selectCardGroups = createSelector([selectActiveCards, selectToday], groupCards);
+/** Returns a groupCards that reuses its last result, so that a save does not sort the vault. */
+function createIncrementalGrouping(): (cards: CardSummary[], today: CalendarDate) => CardGroups {
+  let previous: CardGrouping | undefined;
+  return (cards, today) => {
+    const groups = previous ? regroupCards(previous, cards, today) : groupCards(cards, today);
+    previous = { cards, today, groups };
+    return groups;
+  };
+}
+
+export const selectCardGroups = createSelector(
+  [selectActiveCards, selectToday],
+  createIncrementalGrouping(),
+);
 
 export const selectCardCountByCategory = createSelector([selectActiveCards], (cards) => {
   const cardCounts = new Map<string, number>();

@@ -11,11 +11,13 @@ export const cardsSlice = createSlice({
   initialState: [] as CardSummary[],
   reducers: {
     upsertCards(state, action: PayloadAction<CardSummary[]>) {
-      const changedIds = new Set(action.payload.map((card) => card.id));
-      return freeze([
-        ...original(state).filter((card) => !changedIds.has(card.id)),
-        ...action.payload,
-      ]);
+      const cards = [...original(state)];
+      for (const card of action.payload) {
+        // An edited card keeps its index, which lets regroupCards find the change.
+        const index = cards.findIndex(({ id }) => id === card.id);
+        cards[index === -1 ? cards.length : index] = card;
+      }
+      return freeze(cards);
     },
     patchCards(state, action: PayloadAction<{ cardIds: string[]; changes: Partial<CardSummary> }>) {
       const changedIds = new Set(action.payload.cardIds);
