@@ -1,9 +1,19 @@
 import type { SystemServices } from '@holdall/services';
 import type { FakeContext } from '../core';
+import { createFakeHomeWidget, type FakeHomeWidget } from './fakeHomeWidget';
+import { createFakeLaunchActionQueue, type FakeLaunchActionQueue } from './fakeLaunchActionQueue';
+import { createFakeSystemSearch, type FakeSystemSearch } from './fakeSystemSearch';
 
-export type FakeSystemServices = SystemServices;
+export interface FakeSystemServices extends SystemServices {
+  homeWidget: FakeHomeWidget;
+  launchActionQueue: FakeLaunchActionQueue;
+  systemSearch: FakeSystemSearch;
+}
 
 export function createFakeSystemServices(context: FakeContext): FakeSystemServices {
-  void context;
-  return {};
+  return {
+    homeWidget: createFakeHomeWidget(context),
+    launchActionQueue: createFakeLaunchActionQueue(context),
+    systemSearch: createFakeSystemSearch(context),
+  };
 }

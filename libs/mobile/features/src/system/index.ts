@@ -1,1 +1,3 @@
-export {};
+export { selectIndexedCardCount } from './systemSearchSync';
+export { removeNextLaunchResult, selectNextLaunchResult, type LaunchResult } from './systemSlice';
+export { selectWidgetSnapshot } from './widgetSync';

@@ -1,0 +1,66 @@
+import type { CardSummary } from '../cards/card';
+import { formatFieldValue } from '../cards/fields';
+import { redactCard } from '../sharing/redactCard';
+import { findTemplate } from '../templates';
+import { compareStrings } from '../text/compareStrings';
+
+export interface SystemSearchEntry {
+  cardId: string;
+  title: string;
+  description: string;
+}
+
+export interface SystemSearchFormat {
+  locale: string;
+  isTitleOnly: boolean;
+}
+
+/** Increase it when a change here or in redactCard alters entries, so that every index is rebuilt. */
+const ENTRY_VERSION = 1;
+/** Keeps the sum of the checksum and one more card within the safe integers. */
+const CHECKSUM_MODULUS = 2 ** 48;
+
+/** Returns the `maxCount` most recently updated cards, in no particular order. */
+export function listRecentlyUpdatedCards(
+  cards: readonly CardSummary[],
+  maxCount: number,
+): readonly CardSummary[] {
+  if (cards.length <= maxCount) {
+    return cards;
+  }
+  return [...cards]
+    .sort(
+      (left, right) =>
+        compareStrings(right.updatedAt, left.updatedAt) || compareStrings(left.id, right.id),
+    )
+    .slice(0, maxCount);
+}
+
+/** Leaves out the fields that the user added, whose labels the sensitivity rule may not recognise. */
+export function buildSystemSearchEntry(
+  card: CardSummary,
+  { locale, isTitleOnly }: SystemSearchFormat,
+): SystemSearchEntry {
+  const { title, fields } = redactCard(card);
+  if (isTitleOnly) {
+    return { cardId: card.id, title, description: '' };
+  }
+  const templateKeys = new Set(findTemplate(card.templateId)?.fields.map((field) => field.key));
+  const description = fields
+    .filter((field) => field.value !== '' && templateKeys.has(field.key))
+    .map((field) => `${field.label}: ${formatFieldValue(field, locale)}`)
+    .join(' · ');
+  return { cardId: card.id, title, description };
+}
+
+/** Identifies the entries of `cards` without building them. The order of `cards` has no effect. */
+export function computeSystemSearchCheckpoint(
+  cards: readonly CardSummary[],
+  { locale, isTitleOnly }: SystemSearchFormat,
+): string {
+  let checksum = 0;
+  for (const { id, updatedAt } of cards) {
+    checksum = (checksum + parseInt(id.slice(0, 8), 16) + Date.parse(updatedAt)) % CHECKSUM_MODULUS;
+  }
+  return [ENTRY_VERSION, locale, isTitleOnly, cards.length, checksum].join(':');
+}
