@@ -20,11 +20,15 @@ function sendLink(page: Page, url: string) {
 }
 
 defineScreenshot('widget-help', {}, (page) => openHelp(page, 'Widget'));
-defineScreenshot('widget-help-android', { platform: 'android' }, (page) => openHelp(page, 'Widget'));
+defineScreenshot('widget-help-android', { platform: 'android' }, (page) =>
+  openHelp(page, 'Widget'),
+);
 defineScreenshot('widget-help-empty', { sample: 'empty' }, (page) => openHelp(page, 'Widget'));
 defineScreenshot('widget-help-long', { sample: 'long' }, (page) => openHelp(page, 'Widget'));
 defineScreenshot('shortcut-help', {}, (page) => openHelp(page, 'Shortcuts'));
-defineScreenshot('shortcut-help-android', { platform: 'android' }, (page) => openHelp(page, 'Shortcuts'));
+defineScreenshot('shortcut-help-android', { platform: 'android' }, (page) =>
+  openHelp(page, 'Shortcuts'),
+);
 
 defineScreenshot('shortcut-warranty-saved', {}, async (page) => {
   await sendWarranty(page, 'two years');

@@ -24,7 +24,10 @@ function resolveWarrantyLength(
   const endDate = purchaseDate.ok ? findWarrantyEndDate(purchaseDate.value, lengthText) : undefined;
   const values = new Map(parameters).set(PURCHASE_DATE.key, purchaseText);
   if (endDate === undefined) {
-    return values.set('notes', `Warranty length: ${lengthText}\n${values.get('notes') ?? ''}`.trim());
+    return values.set(
+      'notes',
+      `Warranty length: ${lengthText}\n${values.get('notes') ?? ''}`.trim(),
+    );
   }
   return values.set(WARRANTY_END_DATE.key, formatCalendarDate(endDate, locale));
 }

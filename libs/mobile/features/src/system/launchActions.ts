@@ -18,7 +18,10 @@ function selectCanHandleActions(state: RootState): boolean {
 }
 
 /** An action that fails stays in the queue. An invalid one, with no `action`, is removed. */
-function processAction(queuedAction: QueuedLaunchAction, action: LaunchAction | undefined): AppThunk {
+function processAction(
+  queuedAction: QueuedLaunchAction,
+  action: LaunchAction | undefined,
+): AppThunk {
   return async (dispatch, _getState, { launchActionQueue }) => {
     try {
       const result: LaunchResult | undefined = action
@@ -60,7 +63,11 @@ function clearQueue(): AppThunk {
   };
 }
 
-export function startLaunchActions({ dispatch, dependencies, startListening }: FeatureContext): void {
+export function startLaunchActions({
+  dispatch,
+  dependencies,
+  startListening,
+}: FeatureContext): void {
   const enqueueTask = createTaskQueue();
 
   async function runSerially(thunk: AppThunk): Promise<void> {

@@ -21,7 +21,9 @@ export function HelpSection(): ReactElement {
         <ListItem
           leading={<CategoryIcon icon={Zap} />}
           title="Shortcuts"
-          subtitle={platform === 'ios' ? 'Save a card by asking Siri' : 'Start a card from the app icon'}
+          subtitle={
+            platform === 'ios' ? 'Save a card by asking Siri' : 'Start a card from the app icon'
+          }
           hasChevron
           onPress={() => navigation.navigate('ShortcutHelp')}
         />

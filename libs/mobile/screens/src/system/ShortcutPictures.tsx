@@ -27,7 +27,10 @@ export function SiriPicture(): ReactElement {
     <HelpPicture description={`An example. ${transcript}`}>
       <View style={styles.dialogue}>
         {SIRI_DIALOGUE.map(({ speaker, text }) => (
-          <View key={text} style={[styles.bubble, speaker === 'You' ? styles.request : styles.reply]}>
+          <View
+            key={text}
+            style={[styles.bubble, speaker === 'You' ? styles.request : styles.reply]}
+          >
             <PictureText
               variant="small"
               font="medium"

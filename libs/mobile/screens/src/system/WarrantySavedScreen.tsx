@@ -1,4 +1,9 @@
-import { describeCard, describeLeadDays, getDateBadge, getSuggestedLeadDays } from '@holdall/domain';
+import {
+  describeCard,
+  describeLeadDays,
+  getDateBadge,
+  getSuggestedLeadDays,
+} from '@holdall/domain';
 import {
   selectCardById,
   selectDateContext,

@@ -19,7 +19,11 @@ function WidgetFrame({ children }: { children?: ReactNode }): ReactElement {
       </View>
       {children ?? (
         <View style={styles.emptyState}>
-          <RowText title="No dates ahead" caption="Expiries and renewals appear here." lineCount={3} />
+          <RowText
+            title="No dates ahead"
+            caption="Expiries and renewals appear here."
+            lineCount={3}
+          />
         </View>
       )}
     </View>

@@ -55,7 +55,12 @@ export function WidgetHelpScreen(): ReactElement {
         <TitledSection title="How to add it">
           <ListGroup>
             {SETUP_STEPS[platform].map((step, index) => (
-              <ListRowLayout key={step} accessible isCompact leading={<StepNumber value={index + 1} />}>
+              <ListRowLayout
+                key={step}
+                accessible
+                isCompact
+                leading={<StepNumber value={index + 1} />}
+              >
                 <AppText variant="small">{step}</AppText>
               </ListRowLayout>
             ))}

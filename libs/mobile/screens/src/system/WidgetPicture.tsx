@@ -8,7 +8,13 @@ import { MediumWidgetDrawing, SmallWidgetDrawing } from './WidgetDrawings';
 
 const VISIBLE_ROW_COUNT = 3;
 
-function BlankIconRow({ iconCount, isRound }: { iconCount: number; isRound?: boolean }): ReactElement {
+function BlankIconRow({
+  iconCount,
+  isRound,
+}: {
+  iconCount: number;
+  isRound?: boolean;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.iconRow}>

@@ -28,7 +28,8 @@ const IOS_HELP: ShortcutHelp = {
           icon: SquarePen,
           tint: 'sky',
           title: '“Save a detail in Holdall”',
-          description: 'Siri asks for a title and the detail. The card is added when you next open Holdall.',
+          description:
+            'Siri asks for a title and the detail. The card is added when you next open Holdall.',
         },
         {
           icon: ShieldCheck,
@@ -97,7 +98,8 @@ const ANDROID_HELP: ShortcutHelp = {
         {
           icon: Mic,
           title: 'Voice, on some phones',
-          description: 'Google Assistant in US English may understand “Open Holdall and save a warranty”. Gemini may not.',
+          description:
+            'Google Assistant in US English may understand “Open Holdall and save a warranty”. Gemini may not.',
         },
       ],
     },

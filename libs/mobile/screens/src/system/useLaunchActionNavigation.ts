@@ -1,4 +1,10 @@
-import { formatCount, isFilledKeyDate, PLAN_LIMITS, type CardDraft } from '@holdall/domain';
+import {
+  formatCount,
+  isFilledKeyDate,
+  PLAN_LIMITS,
+  type CardDraft,
+  type IncomingFile,
+} from '@holdall/domain';
 import {
   removeNextLaunchResult,
   selectNextLaunchResult,
@@ -9,37 +15,14 @@ import {
 import { useShowSnackbar } from '@holdall/ui';
 import { useEffect, useEffectEvent } from 'react';
 import { useStartCardFromFiles } from '../capture/useStartCardFromFiles';
-import { useAppNavigation, type AppNavigation } from '../navigation/useAppNavigation';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
-function findMessage(result: LaunchResult): string | undefined {
-  switch (result.type) {
-    case 'cardSaved':
-      return result.draft.fields.some(isFilledKeyDate) ? undefined : 'Saved from your shortcut';
-    case 'cardLimitReached':
-      return `You’ve used all ${PLAN_LIMITS.cards.free} free cards, so your new one is waiting as a draft.`;
-    case 'cardIncomplete':
-      return 'Holdall didn’t catch all of that. Check the card, then save it.';
-    case 'files':
-      return result.skippedFileCount > 0
-        ? `Holdall takes ${result.files.length} files at a time, so it left out ${formatCount(result.skippedFileCount, 'file')}.`
-        : undefined;
-    case 'unknownLink':
-      return 'Holdall can’t open that link.';
-    case 'failed':
-      return 'Couldn’t add that yet. Holdall will try again the next time you open it.';
-    default:
-      return undefined;
-  }
-}
-
-function openSavedCard(navigation: AppNavigation, { id: cardId, fields }: CardDraft): void {
-  const keyDate = fields.find(isFilledKeyDate);
-  if (keyDate) {
-    navigation.push('WarrantySaved', { cardId, fieldKey: keyDate.key });
-  } else {
-    navigation.navigate('CardDetail', { cardId });
-  }
-}
+const RESULT_MESSAGES: Partial<Record<LaunchResult['type'], string>> = {
+  cardLimitReached: `You’ve used all ${PLAN_LIMITS.cards.free} free cards, so your new one is waiting as a draft.`,
+  cardIncomplete: 'Holdall didn’t catch all of that. Check the card, then save it.',
+  unknownLink: 'Holdall can’t open that link.',
+  failed: 'Couldn’t add that yet. Holdall will try again the next time you open it.',
+};
 
 /** Shows the result of each link, search result, shortcut and file from outside the app. */
 export function useLaunchActionNavigation(): void {
@@ -49,7 +32,29 @@ export function useLaunchActionNavigation(): void {
   const startCardFromFiles = useStartCardFromFiles();
   const nextResult = useAppSelector(selectNextLaunchResult);
 
-  const openScreen = useEffectEvent((result: LaunchResult) => {
+  function showSavedCard({ id: cardId, title, fields }: CardDraft): void {
+    const keyDate = fields.find(isFilledKeyDate);
+    if (keyDate) {
+      navigation.push('WarrantySaved', { cardId, fieldKey: keyDate.key });
+      return;
+    }
+    // The request can be days old, so it does not replace what the user opened the app for.
+    showSnackbar({
+      message: `Saved “${title}”`,
+      action: { label: 'Open', onPress: () => navigation.navigate('CardDetail', { cardId }) },
+    });
+  }
+
+  function showFiles(files: IncomingFile[], skippedFileCount: number): void {
+    startCardFromFiles(files);
+    if (skippedFileCount > 0) {
+      showSnackbar({
+        message: `Holdall takes ${files.length} files at a time, so it left out ${formatCount(skippedFileCount, 'file')}.`,
+      });
+    }
+  }
+
+  const showResult = useEffectEvent((result: LaunchResult) => {
     switch (result.type) {
       case 'tab':
         return navigation.navigate('Tabs', { screen: result.tabName }, { pop: true });
@@ -62,9 +67,9 @@ export function useLaunchActionNavigation(): void {
         // navigate would replace the draft of an editor that is already open.
         return navigation.push('CardEditor', { draft: result.draft });
       case 'files':
-        return startCardFromFiles(result.files);
+        return showFiles(result.files, result.skippedFileCount);
       case 'cardSaved':
-        return openSavedCard(navigation, result.draft);
+        return showSavedCard(result.draft);
     }
   });
 
@@ -73,8 +78,8 @@ export function useLaunchActionNavigation(): void {
       return;
     }
     dispatch(removeNextLaunchResult());
-    openScreen(nextResult);
-    const message = findMessage(nextResult);
+    showResult(nextResult);
+    const message = RESULT_MESSAGES[nextResult.type];
     if (message !== undefined) {
       showSnackbar({ message });
     }
