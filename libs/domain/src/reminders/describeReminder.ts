@@ -54,9 +54,14 @@ export function describeReminderRule({
 
 /** For the middle of a sentence: "tomorrow, 09:00 · 3 days before". */
 export function describeReminder(reminder: Reminder, context: DateContext): string {
+  const fireTimeText = formatFireTime(reminder.fireAt, context);
+  // A late reminder does not fire at its lead time.
+  if (reminder.isLate && reminder.repeat === 'none') {
+    return fireTimeText;
+  }
   const detail =
     reminder.state === 'snoozed' ? 'snoozed' : describeReminderRule(getReminderRule(reminder));
-  return `${formatFireTime(reminder.fireAt, context)} · ${detail}`;
+  return `${fireTimeText} · ${detail}`;
 }
 
 /** Explains a late occurrence, and says so when it falls after the date that it is about. */
@@ -64,7 +69,7 @@ export function describeLateOccurrence(
   { dueDate, fireDate, fireAt }: Occurrence,
   context: DateContext,
 ): string {
-  const explanation = `This reminder is late, so it comes ${formatFireTime(fireAt, context)}.`;
+  const explanation = `That time has passed, so this reminder comes late: ${formatFireTime(fireAt, context)}.`;
   return fireDate > dueDate
     ? `${explanation} That’s after the date itself, ${formatCompactDate(dueDate, context)}.`
     : explanation;

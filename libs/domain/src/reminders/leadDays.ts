@@ -2,7 +2,7 @@ import type { CardSummary } from '../cards/card';
 import { findTemplate } from '../templates';
 import { formatCount } from '../text/formatCount';
 
-export const LEAD_DAY_PRESETS = [0, 3, 7, 14, 30, 60, 90];
+export const LEAD_DAY_PRESETS = [0, 1, 3, 7, 14, 30, 60, 90];
 
 export function getSuggestedLeadDays(
   card: Pick<CardSummary, 'templateId'>,

@@ -16,8 +16,8 @@ export function createNotificationWriter(notifier: Notifier): NotificationWriter
     const { id, fireAt, payload } = notification;
     if ((await notifier.scheduleNotification(id, fireAt, payload)) === 'scheduled') {
       scheduledJsonById.set(id, JSON.stringify(notification));
-    } else if (scheduledJsonById.delete(id)) {
-      // The outdated text would appear if the user granted the permission again.
+    } else {
+      // An earlier version, whose text may be outdated, would appear once the permission returns.
       await notifier.cancelNotification(id);
     }
   }

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@holdall/storage';
 import { reportFailure } from '../app/actions';
 import type { FeatureContext } from '../store/types';
 import { hibernationSlice, startHibernationStatus } from './hibernation';
@@ -15,9 +16,10 @@ export const reminderReducers = {
 export function startReminders(context: FeatureContext): void {
   const { dispatch, dependencies } = context;
   const reconcileNotifications = startReconciler(context);
+  const enqueueEvent = createTaskQueue();
   startHibernationStatus(context);
   dependencies.notifier.setEventListener(async (event) => {
-    await dispatch(handleNotificationEvent(event)).catch((error) =>
+    await enqueueEvent(() => dispatch(handleNotificationEvent(event))).catch((error) =>
       dispatch(reportFailure('saveReminder', error)),
     );
     await reconcileNotifications();

@@ -10,13 +10,13 @@ export function CardHistory({ card }: { card: CardSummary }): ReactElement | nul
   const previousFields = card.fields.flatMap(({ previousValues = [], ...field }) =>
     previousValues
       .slice(0, MAX_VALUES_PER_FIELD)
-      .map((value) => ({ ...field, value, isKeyDate: false })),
+      .map((value) => ({ ...field, label: `${field.label} (earlier)`, value, isKeyDate: false })),
   );
   if (previousFields.length === 0) {
     return null;
   }
   return (
-    <TitledSection title="History · Before renewal">
+    <TitledSection title="History">
       <ListGroup>
         {previousFields.map((field, index) => (
           <FieldRow key={index} field={field} />

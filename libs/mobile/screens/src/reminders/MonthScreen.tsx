@@ -19,8 +19,8 @@ import {
 } from '@holdall/ui';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useMemo, useState, type ReactElement } from 'react';
 import { CardIcon } from '../common/CardIcon';
 import { BackAction } from '../navigation/BackAction';
@@ -64,7 +64,7 @@ export function MonthScreen({ route }: StaticScreenProps<{ monthIndex: number }>
         trailing={
           <>
             <IconAction
-              icon={ChevronUp}
+              icon={ChevronLeft}
               iconSize={24}
               color="text"
               label="Previous month"
@@ -72,7 +72,7 @@ export function MonthScreen({ route }: StaticScreenProps<{ monthIndex: number }>
               onPress={() => setMonthIndex(monthIndex - 1)}
             />
             <IconAction
-              icon={ChevronDown}
+              icon={ChevronRight}
               iconSize={24}
               color="text"
               label="Next month"

@@ -25,7 +25,7 @@ import { useEnableNotifications } from './useEnableNotifications';
 
 const LEAD_TIME_TITLE = 'Default reminder';
 const HIBERNATION_SUBTITLES = {
-  enabled: 'Off. Android may pause Holdall if unused',
+  enabled: 'Off. Android may pause Holdall',
   exempt: 'On. Android won’t pause Holdall',
 };
 

@@ -52,7 +52,7 @@ export function FireTimePreview({
         icon={Bell}
         cardTitle={cardTitle}
         headline={formatCalendarDate(occurrence.fireDate, dateContext.locale, 'weekdayMedium')}
-        detail={`${isAhead ? 'Reminds you' : 'Was due'} at ${timeText} · ${describeReminderRule(rule)}`}
+        detail={`${isAhead ? 'At' : 'Was due at'} ${timeText} · ${describeReminderRule(rule)}`}
       />
       {occurrence.isLate && isAhead && (
         <AlertBanner tone="warning" message={describeLateOccurrence(occurrence, dateContext)} />

@@ -72,7 +72,7 @@ function ReminderForm({
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={reminderId === undefined ? 'New reminder' : 'Edit reminder'}
+        title="Reminder"
         submitLabel="Save reminder"
         operation="saveReminder"
         isDirty={form.formState.isDirty}

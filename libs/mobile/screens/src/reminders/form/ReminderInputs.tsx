@@ -1,5 +1,5 @@
 import {
-  formatCount,
+  describeLeadDays,
   getSuggestedLeadDays,
   LEAD_DAY_PRESETS,
   listKeyDates,
@@ -40,7 +40,8 @@ function LeadTimeInput({ suggestedLeadDays }: { suggestedLeadDays: number }): Re
             <FilterChip
               key={leadDays}
               role="radio"
-              label={leadDays === 0 ? 'On the day' : formatCount(leadDays, 'day')}
+              label={leadDays === 0 ? 'On the day' : String(leadDays)}
+              accessibleLabel={describeLeadDays(leadDays)}
               isSelected={leadDaysText === String(leadDays)}
               onPress={() =>
                 setValue('leadDaysText', String(leadDays), {

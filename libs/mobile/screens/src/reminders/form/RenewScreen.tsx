@@ -55,7 +55,7 @@ function RenewalPreview({ cardTitle }: { cardTitle: string }): ReactElement {
       headline={
         date.ok ? formatCalendarDate(date.value, locale, 'weekdayMedium') : 'Choose the new date'
       }
-      detail="Reminders move to the new date"
+      detail="Reminders move with the date"
     />
   );
 }
