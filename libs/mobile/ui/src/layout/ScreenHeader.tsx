@@ -53,7 +53,9 @@ export function ScreenHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+      <View style={[styles.side, styles.trailingSide, !trailing && styles.emptySide]}>
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -74,4 +76,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   barTitle: { flexShrink: 1 },
   side: { flexGrow: 1, flexBasis: 0, minWidth: 100, flexDirection: 'row', alignItems: 'center' },
   trailingSide: { justifyContent: 'flex-end' },
+  emptySide: { minWidth: 0 },
 }));
