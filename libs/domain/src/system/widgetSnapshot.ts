@@ -19,44 +19,46 @@ export interface WidgetSnapshot {
   rows: WidgetRow[];
 }
 
-interface UpcomingDate {
-  card: CardSummary;
-  fieldKey: string;
-  date: CalendarDate;
-}
-
 /** Far more than a widget shows, so that later rows move up while the app stays closed. */
 const MAX_ROW_COUNT = 50;
 
-function listUpcomingDates(cards: readonly CardSummary[], today: CalendarDate): UpcomingDate[] {
-  const upcomingDates: UpcomingDate[] = [];
+function groupCardsByUpcomingDate(
+  cards: readonly CardSummary[],
+  today: CalendarDate,
+): Map<CalendarDate, Set<CardSummary>> {
+  const cardsByDate = new Map<CalendarDate, Set<CardSummary>>();
   for (const card of cards) {
     for (const field of card.fields) {
       if (isFilledKeyDate(field) && field.value >= today) {
-        upcomingDates.push({ card, fieldKey: field.key, date: field.value });
+        const dateCards = cardsByDate.get(field.value) ?? new Set();
+        cardsByDate.set(field.value, dateCards.add(card));
       }
     }
   }
-  return upcomingDates.sort(
-    (left, right) =>
-      compareStrings(left.date, right.date) || compareStrings(left.card.id, right.card.id),
-  );
+  return cardsByDate;
 }
 
-/** Redacts cards in date order and stops at MAX_ROW_COUNT, because redaction is the costly step. */
+function buildRows(card: CardSummary, date: CalendarDate, context: DateContext): WidgetRow[] {
+  const { title, fields } = redactCard(card);
+  return fields
+    .filter((field) => isFilledKeyDate(field) && field.value === date)
+    .map((field) => ({ cardId: card.id, title, caption: describeKeyDate(field, context), date }));
+}
+
+/** Sorts and redacts only the cards that it needs for MAX_ROW_COUNT rows. */
 export function buildWidgetSnapshot(
   cards: readonly CardSummary[],
   context: DateContext,
 ): WidgetSnapshot {
+  const cardsByDate = groupCardsByUpcomingDate(cards, context.today);
   const rows: WidgetRow[] = [];
-  for (const { card, fieldKey, date } of listUpcomingDates(cards, context.today)) {
-    const { title, fields } = redactCard(card);
-    const keyDate = fields.find((field) => field.key === fieldKey && isFilledKeyDate(field));
-    if (keyDate) {
-      rows.push({ cardId: card.id, title, caption: describeKeyDate(keyDate, context), date });
-    }
-    if (rows.length === MAX_ROW_COUNT) {
-      break;
+  for (const date of [...cardsByDate.keys()].sort()) {
+    const dateCards = [...(cardsByDate.get(date) ?? [])];
+    for (const card of dateCards.sort((left, right) => compareStrings(left.id, right.id))) {
+      rows.push(...buildRows(card, date, context));
+      if (rows.length >= MAX_ROW_COUNT) {
+        return { rows: rows.slice(0, MAX_ROW_COUNT) };
+      }
     }
   }
   return { rows };
