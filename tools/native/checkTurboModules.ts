@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { runCodegen, WORKSPACE_DIRECTORY } from '../reactNativeCli';
+import { MOBILE_DIRECTORY, runCodegen, WORKSPACE_DIRECTORY } from '../reactNativeCli';
 import {
   listJavaSignatures,
   listKotlinSignatures,
@@ -9,14 +9,18 @@ import {
 import {
   ANDROID_SOURCE_DIRECTORY,
   IOS_DIRECTORY,
+  listCaptures,
   listProjectFiles,
   readText,
 } from './projectFiles';
 
-// The spec NativeX.ts is implemented by Modules/HoldallX/HoldallXModule.mm and by XModule.kt.
+// The spec NativeX.ts is implemented by Modules/HoldallX/HoldallXModule.mm and by XModule.kt, or
+// for both platforms by cpp/XModule.h.
 
 const SPEC_DIRECTORY = path.join(WORKSPACE_DIRECTORY, 'libs/mobile/device/src/specs');
 const CODEGEN_DIRECTORY = path.join(WORKSPACE_DIRECTORY, 'build/native-check');
+/** Captures the name in the spec line "  resetCache(): void;". */
+const SPEC_METHOD_NAME = /^ {2}(\w+)\(/gm;
 
 function readGeneratedFile(pathSuffix: string): string {
   const relativePath = readdirSync(CODEGEN_DIRECTORY, { recursive: true, encoding: 'utf8' }).find(
@@ -70,8 +74,31 @@ function findAndroidOmissions(name: string): string[] | undefined {
   return omissions;
 }
 
+function checkCxxModule(name: string, specPath: string): string[] {
+  const instantiation = `${name}Module>(`;
+  const expectedTextsByPath = {
+    [`cpp/${name}Module.h`]: listCaptures(readText(specPath), SPEC_METHOD_NAME).map(
+      (methodName) => ` ${methodName}(jsi::Runtime`,
+    ),
+    [`ios/Modules/Holdall${name}/Holdall${name}Module.mm`]: [
+      `RCT_EXPORT_MODULE(Holdall${name})`,
+      instantiation,
+    ],
+    'cpp/android/RegisterModules.cpp': [instantiation],
+    'android/app/build.gradle': ['cpp/CMakeLists.txt'],
+  };
+  return Object.entries(expectedTextsByPath).flatMap(([filePath, expectedTexts]) =>
+    expectedTexts
+      .filter((text) => !readText(path.join(MOBILE_DIRECTORY, filePath)).includes(text))
+      .map((text) => `${filePath} lacks "${text}"`),
+  );
+}
+
 function checkSpec(specPath: string): string[] {
   const name = path.basename(specPath, '.ts').slice('Native'.length);
+  if (existsSync(path.join(MOBILE_DIRECTORY, `cpp/${name}Module.h`))) {
+    return checkCxxModule(name, specPath);
+  }
   const implementations = [
     { platform: 'iOS', omissions: findIosOmissions(name) },
     { platform: 'Android', omissions: findAndroidOmissions(name) },

@@ -1,5 +1,5 @@
 import type { CardSummary } from '../cards/card';
-import { describeKeyDate, isFilledKeyDate } from '../cards/keyDates';
+import { describeKeyDate, findPrimaryKeyDate, isFilledKeyDate } from '../cards/keyDates';
 import type { CalendarDate } from '../dates/calendarDate';
 import type { DateContext } from '../dates/formatDate';
 import { redactCard } from '../sharing/redactCard';
@@ -22,44 +22,33 @@ export interface WidgetSnapshot {
 /** Far more than a widget shows, so that later rows move up while the app stays closed. */
 const MAX_ROW_COUNT = 50;
 
-function groupCardsByUpcomingDate(
-  cards: readonly CardSummary[],
-  today: CalendarDate,
-): Map<CalendarDate, Set<CardSummary>> {
-  const cardsByDate = new Map<CalendarDate, Set<CardSummary>>();
-  for (const card of cards) {
-    for (const field of card.fields) {
-      if (isFilledKeyDate(field) && field.value >= today) {
-        const dateCards = cardsByDate.get(field.value) ?? new Set();
-        cardsByDate.set(field.value, dateCards.add(card));
-      }
-    }
-  }
-  return cardsByDate;
-}
-
-function buildRows(card: CardSummary, date: CalendarDate, context: DateContext): WidgetRow[] {
+function buildRows(card: CardSummary, context: DateContext): WidgetRow[] {
   const { title, fields } = redactCard(card);
   return fields
-    .filter((field) => isFilledKeyDate(field) && field.value === date)
-    .map((field) => ({ cardId: card.id, title, caption: describeKeyDate(field, context), date }));
+    .filter((field) => isFilledKeyDate(field) && field.value >= context.today)
+    .map((field) => ({
+      cardId: card.id,
+      title,
+      caption: describeKeyDate(field, context),
+      date: field.value,
+    }));
 }
 
-/** Sorts and redacts only the cards that it needs for MAX_ROW_COUNT rows. */
+/** `upcomingCards` is that group of groupCards, which is ordered by each card's next key date. */
 export function buildWidgetSnapshot(
-  cards: readonly CardSummary[],
+  upcomingCards: readonly CardSummary[],
   context: DateContext,
 ): WidgetSnapshot {
-  const cardsByDate = groupCardsByUpcomingDate(cards, context.today);
-  const rows: WidgetRow[] = [];
-  for (const date of [...cardsByDate.keys()].sort()) {
-    const dateCards = [...(cardsByDate.get(date) ?? [])];
-    for (const card of dateCards.sort((left, right) => compareStrings(left.id, right.id))) {
-      rows.push(...buildRows(card, date, context));
-      if (rows.length >= MAX_ROW_COUNT) {
-        return { rows: rows.slice(0, MAX_ROW_COUNT) };
-      }
+  let rows: WidgetRow[] = [];
+  for (const card of upcomingCards) {
+    const lastRow = rows[MAX_ROW_COUNT - 1];
+    const nextKeyDate = findPrimaryKeyDate(card, context.today);
+    if (lastRow && nextKeyDate && nextKeyDate.value >= lastRow.date) {
+      break;
     }
+    rows = [...rows, ...buildRows(card, context)]
+      .sort((left, right) => compareStrings(left.date, right.date))
+      .slice(0, MAX_ROW_COUNT);
   }
   return { rows };
 }

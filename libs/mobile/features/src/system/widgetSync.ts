@@ -1,13 +1,13 @@
 import { buildWidgetSnapshot } from '@holdall/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDateContext } from '../app/appSlice';
-import { selectActiveCards } from '../cards/cardSelectors';
+import { selectActiveCards, selectCardGroups } from '../cards/cardSelectors';
 import type { FeatureContext } from '../store/types';
 import { startOutputSync } from './outputSync';
 
 export const selectWidgetSnapshot = createSelector(
-  [selectActiveCards, selectDateContext],
-  buildWidgetSnapshot,
+  [selectCardGroups, selectDateContext],
+  ({ upcoming }, dateContext) => buildWidgetSnapshot(upcoming, dateContext),
 );
 
 export function startWidgetSync(context: FeatureContext): void {
