@@ -9,7 +9,7 @@ import {
   type CardRow,
   type SummaryTuple,
 } from './cardRows';
-import { indexCard } from './searchIndex';
+import { indexCards } from './searchIndex';
 
 export interface CardRepository {
   /** Includes tombstones. */
@@ -19,12 +19,17 @@ export interface CardRepository {
   findCard(cardId: string): Promise<Card | undefined>;
   /** Also updates the search index, in several statements; call it in a transaction. */
   upsertCard(card: Card): Promise<void>;
+  /** Equals upsertCard for each of `cards`, whose ids are distinct, and is faster. */
+  upsertCards(cards: readonly Card[]): Promise<void>;
   setDeletedAt(cardId: string, deletedAt: string | undefined): Promise<void>;
   setIsIndexed(cardIds: string[], isIndexed: boolean): Promise<void>;
   moveCardsToCategory(sourceCategoryId: string, targetCategoryId: string): Promise<void>;
   /** Also deletes the rows that reference the cards. */
   deleteCards(cardIds: string[]): Promise<void>;
 }
+
+/** FTS5 writes a segment per statement, while tokenizing a batch blocks the JavaScript thread. */
+const INDEX_BATCH_SIZE = 100;
 
 // INSERT OR REPLACE would delete the row first, and cascade to its reminders and attachments.
 const UPSERT_CARD = `
@@ -39,6 +44,35 @@ const SELECT_SUMMARIES = `
   SELECT concat('[', group_concat(${SUMMARY_JSON}), ']') AS summaries_json FROM cards`;
 
 const SELECT_CARDS = `SELECT ${CARD_COLUMNS} FROM cards JOIN card_texts ON card_id = id`;
+
+async function writeCardRows(database: SqlDatabase, card: Card): Promise<void> {
+  await database.executeSql(UPSERT_CARD, [
+    card.id,
+    card.title,
+    card.categoryId,
+    card.templateId ?? null,
+    card.packItemId ?? null,
+    Number(card.isIndexed),
+    card.createdAt,
+    card.updatedAt,
+    card.deletedAt ?? null,
+    encodeFields(card.fields),
+  ]);
+  await database.executeSql(
+    'INSERT OR REPLACE INTO card_texts (card_id, notes, scanned_text) VALUES (?, ?, ?)',
+    [card.id, card.notes, card.scannedText],
+  );
+}
+
+async function upsertCards(database: SqlDatabase, cards: readonly Card[]): Promise<void> {
+  for (let start = 0; start < cards.length; start += INDEX_BATCH_SIZE) {
+    const batch = cards.slice(start, start + INDEX_BATCH_SIZE);
+    for (const card of batch) {
+      await writeCardRows(database, card);
+    }
+    await indexCards(database, batch);
+  }
+}
 
 export function createCardRepository(database: SqlDatabase): CardRepository {
   return {
@@ -59,25 +93,9 @@ export function createCardRepository(database: SqlDatabase): CardRepository {
       return row && decodeCardRow(row);
     },
 
-    async upsertCard(card) {
-      await database.executeSql(UPSERT_CARD, [
-        card.id,
-        card.title,
-        card.categoryId,
-        card.templateId ?? null,
-        card.packItemId ?? null,
-        Number(card.isIndexed),
-        card.createdAt,
-        card.updatedAt,
-        card.deletedAt ?? null,
-        encodeFields(card.fields),
-      ]);
-      await database.executeSql(
-        'INSERT OR REPLACE INTO card_texts (card_id, notes, scanned_text) VALUES (?, ?, ?)',
-        [card.id, card.notes, card.scannedText],
-      );
-      await indexCard(database, card);
-    },
+    upsertCard: (card) => upsertCards(database, [card]),
+
+    upsertCards: (cards) => upsertCards(database, cards),
 
     async setDeletedAt(cardId, deletedAt) {
       await database.executeSql('UPDATE cards SET deleted_at = ? WHERE id = ?', [

@@ -141,6 +141,16 @@ describe('the index', () => {
     expect(await searchTitles(store, 'dish')).toEqual(['Dishwasher']);
   });
 
+  it('has every card of a write that spans several batches', async () => {
+    const { store } = await launchStore({
+      seedRows: ({ cardRepository }) => cardRepository.upsertCards(buildCards(201)),
+    });
+
+    const { cards } = await store.dispatch(searchCards({ query: 'card', pageCount: 5 }));
+
+    expect(cards).toHaveLength(201);
+  });
+
   it('omits a tombstone', async () => {
     const { store } = await launchStore({ cards: [card] });
 
