@@ -56,7 +56,7 @@ function computeItemProgress(item: PackItem, cards: readonly CardSummary[]): Ite
     if (missingFields.length === 0) {
       break;
     }
-    const cardMissingFields = listMissingItemFields(item, card.fields);
+    const cardMissingFields = listMissingCardFields(card);
     if (cardMissingFields.length < missingFields.length) {
       fullestCard = card;
       missingFields = cardMissingFields;

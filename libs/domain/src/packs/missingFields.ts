@@ -7,20 +7,35 @@ import { findPackItem } from './packCatalog';
 const SENTENCE_CAPITAL = /^[A-Z](?=[a-z])/;
 
 /** Returns the required fields of `item` that are empty in `fields` or absent from them. */
-export function listMissingItemFields(item: PackItem, fields: readonly Field[]): FieldDefinition[] {
+export function listMissingItemFields(
+  item: PackItem,
+  fields: readonly Field[],
+): readonly FieldDefinition[] {
   return item.templateFields
     .filter(({ key }) => item.requiredKeys.includes(key))
     .map((definition) => fields.find(({ key }) => key === definition.key) ?? definition)
     .filter(({ value = '' }) => value === '');
 }
 
-/** A card in a pack is measured against its item, and any other card against its own fields. */
-export function listMissingCardFields(card: CardSummary): FieldDefinition[] {
+function computeMissingCardFields(card: CardSummary): readonly FieldDefinition[] {
   const item = findPackItem(card.packItemId);
   if (item) {
     return listMissingItemFields(item, card.fields);
   }
   return card.fields.filter((field) => field.required && field.value === '');
+}
+
+/** Cards are immutable, and completeness revisits every one of them after each save. */
+const missingFieldsCache = new WeakMap<CardSummary, readonly FieldDefinition[]>();
+
+/** A card in a pack is measured against its item, and any other card against its own fields. */
+export function listMissingCardFields(card: CardSummary): readonly FieldDefinition[] {
+  let missingFields = missingFieldsCache.get(card);
+  if (!missingFields) {
+    missingFields = computeMissingCardFields(card);
+    missingFieldsCache.set(card, missingFields);
+  }
+  return missingFields;
 }
 
 /** Appends those of `definitions` whose key is not in `fields`. */

@@ -12,7 +12,7 @@ const PACK_DEFINITIONS: readonly PackDefinition[] = [
   {
     id: 'travel',
     name: 'Travel documents',
-    description: 'What you’re asked for between booking and boarding.',
+    description: 'What you need from booking to boarding.',
     categoryId: 'travel',
     reasonByTemplateId: {
       passport: 'Many countries turn you away with less than six months left on it.',
@@ -24,7 +24,7 @@ const PACK_DEFINITIONS: readonly PackDefinition[] = [
   {
     id: 'home',
     name: 'Home & appliances',
-    description: 'What you need to hand when something leaks, beeps or breaks.',
+    description: 'For when something leaks, beeps or breaks.',
     categoryId: 'home',
     reasonByTemplateId: {
       appliance: 'Repairs and recalls start with a label that’s usually round the back.',

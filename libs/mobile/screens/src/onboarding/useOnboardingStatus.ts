@@ -1,5 +1,7 @@
+import { selectIsOnboardingComplete, useAppSelector } from '@holdall/features';
+
 export function useIsOnboardingComplete(): boolean {
-  return true;
+  return useAppSelector(selectIsOnboardingComplete);
 }
 
 export function useIsOnboardingPending(): boolean {

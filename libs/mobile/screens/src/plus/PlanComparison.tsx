@@ -98,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     minHeight: 40,
     paddingVertical: SPACING.sm,

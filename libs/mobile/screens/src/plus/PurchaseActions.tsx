@@ -9,6 +9,12 @@ export function PurchaseActions(): ReactElement {
   const flow = usePurchaseFlow();
   const isStoreUnavailable = price.status === 'unavailable';
   const noticeName = flow.noticeName ?? (isStoreUnavailable ? 'storeUnavailable' : undefined);
+
+  function retryConnection(): void {
+    flow.clearNotice();
+    reloadPrice();
+  }
+
   return (
     <>
       {noticeName ? (
@@ -19,7 +25,7 @@ export function PurchaseActions(): ReactElement {
         </AppText>
       )}
       {isStoreUnavailable ? (
-        <ActionButton label="Try again" onPress={reloadPrice} />
+        <ActionButton label="Try again" onPress={retryConnection} />
       ) : (
         // A declined approval sends no event, so a pending purchase leaves this button enabled.
         <ActionButton

@@ -15,7 +15,7 @@ export const LIMIT_LABELS = {
 export const LIMIT_MESSAGES = {
   cards: `You’ve used all ${PLAN_LIMITS.cards.free} free cards. This card is kept while you decide.`,
   reminders: `You’re using all ${PLAN_LIMITS.reminders.free} free reminders. With Plus, every date can have its own.`,
-  packs: `${PLAN_LIMITS.packs.free} guided packs are free. Plus opens all ${PACKS.length}.`,
+  packs: `The free plan has ${PLAN_LIMITS.packs.free} guided packs. Plus opens all ${PACKS.length}, and lifts every other limit too.`,
   systemSearch: `Phone search finds your ${PLAN_LIMITS.systemSearch.free} latest cards for free. Plus lifts that limit.`,
   batchCapture: 'Batch capture is part of Plus. Photograph a whole pile of papers in one go.',
   backup: 'Cloud backup is part of Plus. Keep an encrypted copy in case you lose your phone.',
@@ -39,7 +39,7 @@ export function describeAllowance(
     case 'systemSearch':
       // Android caps the number of entries per app, and the cap differs between phones.
       if (platform === 'android') {
-        return isUnlimited ? 'As many as fit' : `Up to ${limit}`;
+        return isUnlimited ? 'All that fit' : `Up to ${limit}`;
       }
       return isUnlimited ? 'Every card' : formatCount(limit, 'card');
     case 'batchCapture':

@@ -24,6 +24,7 @@ interface PurchaseFlow {
   isRestoring: boolean;
   startPurchase: () => void;
   startRestore: () => void;
+  clearNotice: () => void;
 }
 
 export function usePurchaseFlow(): PurchaseFlow {
@@ -37,6 +38,10 @@ export function usePurchaseFlow(): PurchaseFlow {
     setLastResult({ noticeName, plan: selectPlan(store.getState()) });
   }
 
+  function clearNotice(): void {
+    setLastResult(undefined);
+  }
+
   const [startPurchase, isBuying] = useAsyncAction(
     {
       operation: 'buyPlus',
@@ -44,7 +49,7 @@ export function usePurchaseFlow(): PurchaseFlow {
       onFailure: () => showNotice('failed'),
     },
     async () => {
-      setLastResult(undefined);
+      clearNotice();
       showNotice(BUY_NOTICES[await dispatch(buyPlus())]);
     },
   );
@@ -56,7 +61,7 @@ export function usePurchaseFlow(): PurchaseFlow {
       onFailure: () => showNotice('storeUnavailable'),
     },
     async () => {
-      setLastResult(undefined);
+      clearNotice();
       showNotice(RESTORE_NOTICES[await dispatch(restorePurchase())]);
     },
   );
@@ -64,5 +69,5 @@ export function usePurchaseFlow(): PurchaseFlow {
   // A later purchase or refund makes the result obsolete.
   const resultNoticeName = lastResult?.plan === plan ? lastResult.noticeName : undefined;
   const noticeName = resultNoticeName ?? (isPending ? 'pending' : undefined);
-  return { noticeName, isBuying, isRestoring, startPurchase, startRestore };
+  return { noticeName, isBuying, isRestoring, startPurchase, startRestore, clearNotice };
 }
