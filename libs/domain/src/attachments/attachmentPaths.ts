@@ -28,3 +28,7 @@ export function getDraftAttachmentPath({
 export function getPreviewDirectory(localPath: string): string {
   return `${PREVIEWS_DIRECTORY}/${localPath}`;
 }
+
+export function isDraftFile({ localPath }: Pick<Attachment, 'localPath'>): boolean {
+  return localPath.startsWith(`${DRAFTS_DIRECTORY}/`);
+}

@@ -5,3 +5,4 @@ export { FILE_TYPES, findFileType, getFileExtension, type FileType } from './fil
 export * from './importRules';
 export * from './recognizedText';
 export * from './textFiles';
+export * from './capturedText';

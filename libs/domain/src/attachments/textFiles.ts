@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { MAX_NOTES_LENGTH } from '../cards/card';
+import type { ImportProblem } from './importRules';
 import { truncateText } from './truncateText';
 
 /** The line end of Windows, "\r\n", or of classic Mac OS, "\r". */
@@ -11,22 +12,22 @@ export function decodeTextFile(bytes: Uint8Array): string {
   return legacyHookDecode(bytes).replaceAll('\0', '').replace(CARRIAGE_RETURN_LINE_END, '\n');
 }
 
-export interface NotesAddition {
-  notes: string;
-  /** How much of the text fitted. */
-  extent: 'all' | 'beginning' | 'none';
-}
-
 /** Appends `text` as a new paragraph, up to the capacity of notes. */
-export function appendToNotes(notes: string, text: string): NotesAddition {
+export function appendToNotes(
+  notes: string,
+  text: string,
+): { notes: string; problem?: ImportProblem } {
   const addition = text.trim();
+  if (addition === '') {
+    return { notes };
+  }
   const prefix = notes.trim() === '' ? '' : `${notes.trimEnd()}\n\n`;
   const fittedAddition = truncateText(addition, MAX_NOTES_LENGTH - prefix.length);
   if (fittedAddition === '') {
-    return { notes, extent: addition === '' ? 'all' : 'none' };
+    return { notes, problem: 'notesFull' };
   }
   return {
     notes: prefix + fittedAddition,
-    extent: fittedAddition === addition ? 'all' : 'beginning',
+    problem: fittedAddition === addition ? undefined : 'notesTruncated',
   };
 }

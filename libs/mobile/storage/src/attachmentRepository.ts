@@ -22,7 +22,8 @@ export interface AttachmentRepository {
   scheduleRecognition(attachmentId: string): Promise<void>;
   /** Ordered as they were scheduled. */
   listPendingRecognitions(maxAttemptCount: number): Promise<Attachment[]>;
-  recordRecognitionAttempt(attachmentId: string): Promise<void>;
+  /** Returns false when the recognition is no longer pending. */
+  recordRecognitionAttempt(attachmentId: string): Promise<boolean>;
   /** Ends the pending recognition. Runs several statements; call it in a transaction. */
   setRecognizedText(attachmentId: string, text: string): Promise<void>;
 }
@@ -156,10 +157,12 @@ export function createAttachmentRepository(database: SqlDatabase): AttachmentRep
     },
 
     async recordRecognitionAttempt(attachmentId) {
-      await database.executeSql(
-        'UPDATE pending_recognitions SET attempt_count = attempt_count + 1 WHERE attachment_id = ?',
+      const rows = await database.executeSql(
+        `UPDATE pending_recognitions SET attempt_count = attempt_count + 1
+        WHERE attachment_id = ? RETURNING attachment_id`,
         [attachmentId],
       );
+      return rows.length > 0;
     },
 
     async setRecognizedText(attachmentId, text) {

@@ -1,12 +1,19 @@
 import type { CameraViewProps } from '@holdall/services';
-import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
-  CommonResolutions,
   getDefaultCameraDevice,
   usePhotoOutput,
   type CameraDevice,
+  type CameraRef,
 } from 'react-native-vision-camera';
 
 export function DeviceCameraView({
@@ -14,22 +21,36 @@ export function DeviceCameraView({
   isActive,
   isTorchOn,
   onStatusChange,
+  onError,
 }: CameraViewProps): ReactElement | null {
+  const cameraRef = useRef<CameraRef>(null);
   const [device, setDevice] = useState<CameraDevice>();
   const [isRunning, setIsRunning] = useState(false);
   // The default container on iOS is HEIC.
-  const photoOutput = usePhotoOutput({
-    containerFormat: 'jpeg',
-    targetResolution: CommonResolutions.UHD_4_3,
-  });
+  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+
+  const handleFailure = useCallback(
+    (error: unknown) => {
+      onError(error);
+      onStatusChange({ state: 'failed' });
+    },
+    [onError, onStatusChange],
+  );
 
   // useCameraDevice returns undefined both while it loads and when there is no camera.
   useEffect(() => {
     getDefaultCameraDevice('back').then(
       (backDevice) => (backDevice ? setDevice(backDevice) : onStatusChange({ state: 'missing' })),
-      () => onStatusChange({ state: 'failed' }),
+      handleFailure,
     );
-  }, [onStatusChange]);
+  }, [handleFailure, onStatusChange]);
+
+  // The torchMode prop would report a superseded torch request as a failure of the session.
+  useEffect(() => {
+    if (isRunning && device?.hasTorch) {
+      cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(onError);
+    }
+  }, [device, isRunning, isTorchOn, onError]);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
@@ -41,17 +62,16 @@ export function DeviceCameraView({
   if (!device) {
     return null;
   }
-  // Setting any torch mode fails on a device without a torch, and on a stopped session.
-  const canSetTorch = device.hasTorch && isActive && isRunning;
-  const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
+      ref={cameraRef}
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
-      torchMode={canSetTorch ? torchMode : undefined}
       // The motion sensors cannot tell the orientation of a phone that is held flat over a page.
       orientationSource="interface"
+      // Android's default surface ignores the parent's rounded corners.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       style={StyleSheet.absoluteFill}
@@ -60,7 +80,7 @@ export function DeviceCameraView({
         onStatusChange({ state: 'ready', hasTorch: device.hasTorch });
       }}
       onStopped={() => setIsRunning(false)}
-      onError={() => onStatusChange({ state: 'failed' })}
+      onError={handleFailure}
     />
   );
 }

@@ -12,7 +12,7 @@ const enqueueRecognition = createThunkQueue();
 
 /** Leaves `updatedAt` alone, because the user has changed nothing. */
 function storeRecognizedText({ id, cardId }: Attachment, text: string): AppThunk {
-  return async (dispatch, _getState, { runTransaction }) => {
+  return async (_dispatch, _getState, { runTransaction }) => {
     await runTransaction(async ({ attachmentRepository, cardRepository }) => {
       await attachmentRepository.setRecognizedText(id, text);
       // The attachment or its card may have been removed while the recogniser ran.
@@ -22,31 +22,36 @@ function storeRecognizedText({ id, cardId }: Attachment, text: string): AppThunk
         await cardRepository.upsertCard({ ...card, scannedText: joinRecognizedTexts(attachments) });
       }
     });
-    // A new summary object makes the open card and the search results reload.
-    dispatch(patchCards({ cardIds: [cardId], changes: {} }));
   };
 }
 
 function recognizeAttachment(attachment: Attachment): AppThunk {
   return async (dispatch, _getState, { attachmentRepository }) => {
-    await attachmentRepository.recordRecognitionAttempt(attachment.id);
-    const text = await dispatch(extractAttachmentText(attachment));
-    await dispatch(storeRecognizedText(attachment, text));
+    if (await attachmentRepository.recordRecognitionAttempt(attachment.id)) {
+      const text = await dispatch(extractAttachmentText(attachment));
+      await dispatch(storeRecognizedText(attachment, text));
+    }
   };
 }
 
 /** Works through the attachments that were saved without text. It never rejects. */
 export function recognizePendingAttachments(): AppThunk {
   return enqueueRecognition(async (dispatch, _getState, { attachmentRepository }) => {
-    function handleFailure(error: unknown): undefined {
+    function handleFailure(error: unknown): [] {
       dispatch(reportFailure('recognizeText', error));
+      return [];
     }
 
     const attachments = await attachmentRepository
       .listPendingRecognitions(MAX_ATTEMPT_COUNT)
       .catch(handleFailure);
-    for (const attachment of attachments ?? []) {
+    for (const [index, attachment] of attachments.entries()) {
       await dispatch(recognizeAttachment(attachment)).catch(handleFailure);
+      // A new summary object reloads the open card and the search results. It also wakes every
+      // listener on cards, so it follows only the card's last attachment.
+      if (attachments[index + 1]?.cardId !== attachment.cardId) {
+        dispatch(patchCards({ cardIds: [attachment.cardId], changes: {} }));
+      }
     }
   });
 }

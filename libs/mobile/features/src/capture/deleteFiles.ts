@@ -1,4 +1,3 @@
-import { ATTACHMENTS_DIRECTORY, DRAFTS_DIRECTORY } from '@holdall/domain';
 import type { FileSystem } from '@holdall/services';
 import { reportFailure } from '../app/actions';
 import type { AppThunk } from '../store/types';
@@ -24,13 +23,5 @@ export function deleteScheduledFiles(cardIds?: string[]): AppThunk {
     } catch (error) {
       dispatch(reportFailure('deleteFiles', error));
     }
-  };
-}
-
-/** Deletes the files and previews of every card and draft. */
-export function deleteAllAttachmentFiles(): AppThunk {
-  return async (_dispatch, _getState, { fileSystem }) => {
-    await deleteWithPreviews(fileSystem, ATTACHMENTS_DIRECTORY);
-    await deleteWithPreviews(fileSystem, DRAFTS_DIRECTORY);
   };
 }

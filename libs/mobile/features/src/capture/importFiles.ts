@@ -22,11 +22,24 @@ export interface ImportedFiles {
   notices: string[];
 }
 
-export type ImportProgressListener = (progress: { fileIndex: number; fileCount: number }) => void;
+export interface ImportProgress {
+  fileIndex: number;
+  fileCount: number;
+}
+
+type ImportProgressListener = (progress: ImportProgress) => void;
 
 interface FileOutcome {
   attachment?: Attachment;
   problem?: ImportProblem;
+}
+
+function catchFailure(thunk: AppThunk<FileOutcome>): AppThunk<FileOutcome> {
+  return (dispatch) =>
+    dispatch(thunk).catch((error) => {
+      dispatch(reportFailure('importFile', error));
+      return { problem: classifyError(error) === 'diskFull' ? 'diskFull' : 'unreadable' };
+    });
 }
 
 /** Decodes the content, and rejects when that fails. */
@@ -54,7 +67,7 @@ function importFile(cardId: string, file: PickedFile): AppThunk<FileOutcome> {
     }
     const description = { ...fileType, cardId, displayName: file.name || undefined };
     const attachment = await dispatch(writeDraftAttachment(description, file.transferTo));
-    const outcome = await dispatch(inspectContent(attachment));
+    const outcome = await dispatch(catchFailure(inspectContent(attachment)));
     if (!outcome.attachment) {
       await deleteWithPreviews(fileSystem, attachment.localPath);
     }
@@ -68,15 +81,10 @@ function importFiles(
   onProgress?: ImportProgressListener,
 ): AppThunk<ImportedFiles> {
   return async (dispatch) => {
-    function handleFailure(error: unknown): FileOutcome {
-      dispatch(reportFailure('importFile', error));
-      return { problem: classifyError(error) === 'diskFull' ? 'diskFull' : 'unreadable' };
-    }
-
     const result: ImportedFiles = { attachments: [], notices: [] };
     for (const [fileIndex, file] of files.entries()) {
       onProgress?.({ fileIndex, fileCount: files.length });
-      const { attachment, problem } = await dispatch(importFile(cardId, file)).catch(handleFailure);
+      const { attachment, problem } = await dispatch(catchFailure(importFile(cardId, file)));
       await file.releaseFile().catch((error) => dispatch(reportFailure('deleteFiles', error)));
       if (attachment) {
         result.attachments.push(attachment);

@@ -11,14 +11,16 @@ export const captureReducers = { speech: speechSlice.reducer };
 export function startCapture({ dispatch, startListening }: FeatureContext): void {
   startListening({
     actionCreator: completeLaunch,
-    effect: async () => {
-      // Only at launch is no editor open, whose new files have no stored draft yet.
-      await dispatch(enqueueCardWrite(deleteScheduledFiles()));
-      await dispatch(recognizePendingAttachments());
-    },
+    // Only at launch is no editor open, whose new files may have no stored draft yet.
+    effect: () => dispatch(enqueueCardWrite(deleteScheduledFiles())),
   });
   startListening({
     matcher: isAnyOf(completeLaunch, enterForeground),
-    effect: () => dispatch(refreshSpeechAvailability()),
+    effect: async () => {
+      await Promise.all([
+        dispatch(refreshSpeechAvailability()),
+        dispatch(recognizePendingAttachments()),
+      ]);
+    },
   });
 }

@@ -1,7 +1,7 @@
 import {
   ATTACHMENTS_DIRECTORY,
-  DRAFTS_DIRECTORY,
   getAttachmentPath,
+  isDraftFile,
   joinRecognizedTexts,
   type Attachment,
   type CardDraft,
@@ -15,10 +15,6 @@ export interface AttachmentChanges {
   removedAttachments: Attachment[];
   /** Undefined when the change adds, removes and reorders no text. */
   scannedText: string | undefined;
-}
-
-function isDraftFile({ localPath }: Attachment): boolean {
-  return localPath.startsWith(`${DRAFTS_DIRECTORY}/`);
 }
 
 async function copyDraftFile(

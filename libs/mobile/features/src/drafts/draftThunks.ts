@@ -30,6 +30,11 @@ export function discardDraft(cardId: string): AppThunk {
   });
 }
 
+/** Deletes the files that were added for `cardId`, unless a stored draft still needs them. */
+export function releaseDraftFiles(cardId: string): AppThunk {
+  return enqueueCardWrite(deleteScheduledFiles([cardId]));
+}
+
 export function prepareBlankDraft(): SyncThunk<CardDraft> {
   return (_dispatch, _getState, { createId }) => createBlankDraft(createId());
 }

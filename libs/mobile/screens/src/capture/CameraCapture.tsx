@@ -1,10 +1,15 @@
-import { selectLifecycleState, useAppSelector } from '@holdall/features';
+import {
+  reportFailure,
+  selectLifecycleState,
+  useAppDispatch,
+  useAppSelector,
+} from '@holdall/features';
 import type { CameraHandle, CameraStatus } from '@holdall/services';
-import { IconAction } from '@holdall/ui';
+import { IconAction, ScreenFooter } from '@holdall/ui';
 import { useIsFocused } from '@react-navigation/native';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../common/services';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { CameraProblemView } from './camera/CameraProblemView';
@@ -22,7 +27,7 @@ interface CameraCaptureProps {
   isShutterDisabled?: boolean;
   /** Shown between the preview and the shutter. */
   children?: ReactNode;
-  /** Shown beside the shutter. */
+  /** Shown beside the shutter. With `children`, it stays when the camera cannot be used. */
   trailingAction?: ReactNode;
   /** Receives a temporary file for createPhotoAttachment. A rejection is reported to the user. */
   onCapture: (photoPath: string) => Promise<void>;
@@ -33,6 +38,7 @@ interface CameraCaptureProps {
 /** A whole camera screen, with its permission request and its failure states. */
 export function CameraCapture(props: CameraCaptureProps): ReactElement {
   const { title, hint, busyMessage, onClose, onImport } = props;
+  const dispatch = useAppDispatch();
   const { CameraView, haptics } = useServices();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
@@ -40,6 +46,11 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
   const [isTorchOn, setIsTorchOn] = useState(false);
+
+  const reportCameraError = useCallback(
+    (error: unknown) => dispatch(reportFailure('capturePhoto', error)),
+    [dispatch],
+  );
 
   const [capturePhoto, isCapturing] = useAsyncAction(
     { operation: 'capturePhoto', failureMessage: 'The photo wasn’t saved.' },
@@ -60,7 +71,14 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
           problem={state}
           onRetry={() => setStatus({ state: 'starting' })}
           onImport={onImport}
+          isImporting={busyMessage !== undefined}
         />
+        {props.trailingAction && (
+          <>
+            {props.children}
+            <ScreenFooter>{props.trailingAction}</ScreenFooter>
+          </>
+        )}
       </DarkScreen>
     );
   }
@@ -87,12 +105,14 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
             isActive={isFocused && lifecycleState !== 'background'}
             isTorchOn={isTorchOn}
             onStatusChange={setStatus}
+            onError={reportCameraError}
           />
         )}
       </Viewfinder>
       {props.children}
       <ShutterBar
-        isDisabled={state !== 'ready' || isBusy || props.isShutterDisabled === true}
+        isBusy={isBusy}
+        isShutterDisabled={state !== 'ready' || props.isShutterDisabled === true}
         trailingAction={props.trailingAction}
         onCapture={capturePhoto}
         onImport={onImport}

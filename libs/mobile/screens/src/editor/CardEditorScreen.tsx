@@ -16,12 +16,17 @@ import { useMemo, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useCloseScreen } from '../navigation/BackAction';
+import { AttachmentsInput } from './AttachmentsInput';
 import { CategoryInput } from './CategoryInput';
 import type { EditorInput } from './editorInput';
 import { FieldList } from './FieldList';
+import { ImportNoticeSheet } from './ImportNoticeSheet';
+import { ReportFocusContext } from './inputTarget';
+import { InputToolbar } from './InputToolbar';
 import { NotesInput } from './NotesInput';
 import { TitleInput } from './TitleInput';
 import { useEditorSession } from './useEditorSession';
+import { useInputMethods } from './useInputMethods';
 
 interface CardEditorParams {
   draft: CardDraft;
@@ -29,12 +34,14 @@ interface CardEditorParams {
   input?: EditorInput;
 }
 
-function CardEditor({ draft, focusFieldKey }: CardEditorParams): ReactElement {
+function CardEditor({ draft, focusFieldKey, input }: CardEditorParams): ReactElement {
   const closeScreen = useCloseScreen();
   const locale = useAppSelector(selectLocale);
   const resolver = useMemo(() => zodResolver(buildCardFormSchema(locale)), [locale]);
   const form = useForm<CardDraft>({ defaultValues: draft, resolver, mode: 'onTouched' });
   const session = useEditorSession(form, draft.id);
+  const inputMethods = useInputMethods(form, draft.id, input);
+  const { progress, notices, dismissNotices } = inputMethods.fileImport;
 
   return (
     <FormProvider {...form}>
@@ -43,7 +50,14 @@ function CardEditor({ draft, focusFieldKey }: CardEditorParams): ReactElement {
           variant="bar"
           title={session.isNewCard ? 'New card' : 'Edit card'}
           leading={<HeaderAction label="Cancel" onPress={closeScreen} />}
-          trailing={<HeaderAction label="Save" isPrimary onPress={session.submitForm} />}
+          trailing={
+            <HeaderAction
+              label="Save"
+              isPrimary
+              isDisabled={progress !== undefined}
+              onPress={session.submitForm}
+            />
+          }
         />
         {session.saveFailure !== undefined && (
           <View style={styles.banner}>
@@ -54,15 +68,20 @@ function CardEditor({ draft, focusFieldKey }: CardEditorParams): ReactElement {
           {session.isResumed && (
             <AlertBanner message="These changes aren’t saved yet. Pick up where you left off." />
           )}
-          <TitleInput
-            templateId={draft.templateId}
-            autoFocus={draft.title === '' && focusFieldKey === undefined}
-          />
-          <CategoryInput />
-          <FieldList initialFocusKey={focusFieldKey} />
-          <NotesInput />
+          <ReportFocusContext value={inputMethods.reportFocus}>
+            <TitleInput
+              templateId={draft.templateId}
+              autoFocus={draft.title === '' && focusFieldKey === undefined && input === undefined}
+            />
+            <CategoryInput />
+            <FieldList initialFocusKey={focusFieldKey} />
+            <NotesInput />
+          </ReportFocusContext>
+          <AttachmentsInput />
         </ScreenScrollView>
+        <InputToolbar methods={inputMethods} />
       </ScreenLayout>
+      {notices.length > 0 && <ImportNoticeSheet notices={notices} onDismiss={dismissNotices} />}
       {session.discardPrompt && (
         <ConfirmationSheet
           question={session.isNewCard ? 'Discard this card?' : 'Discard your changes?'}

@@ -14,6 +14,8 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { DateSuggestionChips } from './DateSuggestionChips';
 import { FieldMenu, type FieldListActions } from './FieldMenu';
 import { FieldValueControl } from './FieldValueControl';
+import { useFocusReport } from './inputTarget';
+import { useFieldReminderCount } from './useFieldReminderCount';
 
 interface FieldInputProps extends FieldListActions {
   index: number;
@@ -35,12 +37,14 @@ export function FieldInput({
   ...listActions
 }: FieldInputProps): ReactElement | null {
   const locale = useAppSelector(selectLocale);
+  const reportFocus = useFocusReport();
   const { setValue } = useFormContext<CardDraft>();
   const { field: controller, fieldState } = useController<CardDraft>({
     name: `fields.${index}.value`,
   });
   const field = useDraftField(index);
   const termStartField = useDraftField(field?.type === 'date' ? termStartIndex : -1);
+  const reminderCount = useFieldReminderCount(field?.key);
   if (!field) {
     return null;
   }
@@ -58,11 +62,16 @@ export function FieldInput({
     controller.onBlur();
   }
 
+  const warning =
+    reminderCount > 0 && field.value.trim() === ''
+      ? 'Saving without a date removes its reminders'
+      : findReturnDateWarning(field, termStartField, locale);
+
   return (
     <FormControl
       label={field.label}
       error={fieldState.error?.message}
-      warning={findReturnDateWarning(field, termStartField, locale)}
+      warning={warning}
       labelAccessory={
         <>
           {field.isKeyDate && <StatusBadge label="Key date" icon={CalendarClock} />}
@@ -89,6 +98,7 @@ export function FieldInput({
         hasError={fieldState.invalid}
         onChangeField={replaceField}
         onChangeText={controller.onChange}
+        onFocus={() => reportFocus({ fieldKey: field.key })}
         onBlur={() => normalizeInput(field)}
       />
     </FormControl>

@@ -2,9 +2,11 @@ import type { CardDraft } from '@holdall/domain';
 import { FormInput } from '@holdall/ui';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { useFocusReport } from './inputTarget';
 
 export function NotesInput(): ReactElement {
   const { field, fieldState } = useController<CardDraft, 'notes'>({ name: 'notes' });
+  const reportFocus = useFocusReport();
   return (
     <FormInput
       ref={field.ref}
@@ -15,6 +17,7 @@ export function NotesInput(): ReactElement {
       value={field.value}
       error={fieldState.error?.message}
       onChangeText={field.onChange}
+      onFocus={() => reportFocus('notes')}
       onBlur={field.onBlur}
     />
   );

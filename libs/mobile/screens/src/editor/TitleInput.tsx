@@ -2,6 +2,7 @@ import { findTemplate, type CardDraft } from '@holdall/domain';
 import { FormInput } from '@holdall/ui';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { useFocusReport } from './inputTarget';
 
 interface TitleInputProps {
   templateId: string | undefined;
@@ -10,6 +11,7 @@ interface TitleInputProps {
 
 export function TitleInput({ templateId, autoFocus }: TitleInputProps): ReactElement {
   const { field, fieldState } = useController<CardDraft, 'title'>({ name: 'title' });
+  const reportFocus = useFocusReport();
   const titleExample = findTemplate(templateId)?.titleExample;
   return (
     <FormInput
@@ -20,6 +22,7 @@ export function TitleInput({ templateId, autoFocus }: TitleInputProps): ReactEle
       value={field.value}
       error={fieldState.error?.message}
       onChangeText={field.onChange}
+      onFocus={() => reportFocus('title')}
     />
   );
 }

@@ -1,8 +1,13 @@
 import type { Attachment, IncomingFile } from '@holdall/domain';
 
+export interface ScannedText {
+  text: string;
+  destination: 'focusedInput' | 'notes';
+}
+
 /** A request that another screen passes to the editor, which handles each object once. */
 export type EditorInput =
-  | { type: 'voice' | 'import' }
+  | { type: 'voice' }
+  | { type: 'import' }
   | { type: 'incomingFiles'; files: IncomingFile[] }
-  /** `text` goes into the input that was focused last. */
-  | { type: 'captured'; attachments: Attachment[]; text?: string };
+  | { type: 'captured'; attachments: Attachment[]; scannedText?: ScannedText };

@@ -19,6 +19,8 @@ export interface CameraViewProps {
   isActive: boolean;
   isTorchOn: boolean;
   onStatusChange: (status: CameraStatus) => void;
+  /** Receives every error. One that stops the camera also changes the status. */
+  onError: (error: unknown) => void;
 }
 
 /** The back camera's preview. It fills its parent; mount it only with permission. */

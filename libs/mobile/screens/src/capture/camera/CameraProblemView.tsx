@@ -24,12 +24,14 @@ export type CameraProblem = keyof typeof PROBLEM_TEXTS;
 
 interface CameraProblemViewProps {
   problem: CameraProblem;
+  isImporting: boolean;
   onRetry: () => void;
   onImport: (() => void) | undefined;
 }
 
 export function CameraProblemView({
   problem,
+  isImporting,
   onRetry,
   onImport,
 }: CameraProblemViewProps): ReactElement {
@@ -50,6 +52,7 @@ export function CameraProblemView({
           <ActionButton
             label="Import instead"
             variant={problem === 'missing' ? 'primary' : 'secondary'}
+            isBusy={isImporting}
             onPress={onImport}
           />
         )}

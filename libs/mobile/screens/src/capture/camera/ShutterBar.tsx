@@ -4,14 +4,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 interface ShutterBarProps {
-  isDisabled: boolean;
+  isBusy: boolean;
+  isShutterDisabled: boolean;
   trailingAction: ReactNode;
   onCapture: () => void;
   onImport: (() => void) | undefined;
 }
 
 export function ShutterBar({
-  isDisabled,
+  isBusy,
+  isShutterDisabled,
   trailingAction,
   onCapture,
   onImport,
@@ -26,6 +28,7 @@ export function ShutterBar({
             label="Import instead"
             color="text"
             iconSize={22}
+            isDisabled={isBusy}
             style={styles.importButton}
             onPress={onImport}
           />
@@ -33,7 +36,7 @@ export function ShutterBar({
       </View>
       <TouchTarget
         aria-label="Take photo"
-        isDisabled={isDisabled}
+        isDisabled={isBusy || isShutterDisabled}
         style={styles.shutter}
         onPress={onCapture}
       >
