@@ -48,6 +48,29 @@ async function pickPhotos(maxCount: number): Promise<Asset[]> {
   return assets ?? [];
 }
 
+/** Brings the content of a picked `uri` to `targetPath`. It works once for each pick. */
+export async function transferDocument(
+  fileSystem: FileSystem,
+  uri: string,
+  targetPath: string,
+): Promise<void> {
+  // The provider's name can contain a path separator, so the copy gets a fixed one.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'document' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  const copyPath = decodeFileUri(copy.localUri);
+  try {
+    await fileSystem.moveFile(copyPath, targetPath);
+  } finally {
+    // keepLocalCopy creates a directory for each call.
+    await fileSystem.deletePath(copyPath.slice(0, copyPath.lastIndexOf('/')));
+  }
+}
+
 export function createDeviceFilePicker(fileSystem: FileSystem): FilePicker {
   /** iOS always hands over a copy. On Android, a URI outside the cache is the user's own file. */
   async function deleteTemporaryCopy(uri: string): Promise<void> {
@@ -57,30 +80,12 @@ export function createDeviceFilePicker(fileSystem: FileSystem): FilePicker {
     }
   }
 
-  async function transferDocument(uri: string, targetPath: string): Promise<void> {
-    // The provider's name can contain a path separator, so the copy gets a fixed one.
-    const [copy] = await keepLocalCopy({
-      files: [{ uri, fileName: 'document' }],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status === 'error') {
-      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-    }
-    const copyPath = decodeFileUri(copy.localUri);
-    try {
-      await fileSystem.moveFile(copyPath, targetPath);
-    } finally {
-      // keepLocalCopy creates a directory for each call.
-      await fileSystem.deletePath(copyPath.slice(0, copyPath.lastIndexOf('/')));
-    }
-  }
-
   function describeDocument({ uri, name, type, size }: DocumentPickerResponse): PickedFile {
     return {
       name: name ?? '',
       mimeType: type ?? '',
       reportedByteCount: size ?? undefined,
-      transferTo: (targetPath) => transferDocument(uri, targetPath),
+      transferTo: (targetPath) => transferDocument(fileSystem, uri, targetPath),
       releaseFile: () => deleteTemporaryCopy(uri),
     };
   }
