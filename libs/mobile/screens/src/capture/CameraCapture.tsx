@@ -1,5 +1,6 @@
 import {
   reportFailure,
+  selectIsAppLocked,
   selectLifecycleState,
   useAppDispatch,
   useAppSelector,
@@ -42,7 +43,9 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
   const { CameraView, haptics } = useServices();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
-  const lifecycleState = useAppSelector(selectLifecycleState);
+  const isAppVisible = useAppSelector(
+    (state) => selectLifecycleState(state) !== 'background' && !selectIsAppLocked(state),
+  );
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -102,7 +105,7 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
         {permission === 'granted' && (
           <CameraView
             ref={cameraRef}
-            isActive={isFocused && lifecycleState !== 'background'}
+            isActive={isFocused && isAppVisible}
             isTorchOn={isTorchOn}
             onStatusChange={setStatus}
             onError={reportCameraError}

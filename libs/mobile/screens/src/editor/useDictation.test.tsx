@@ -90,3 +90,11 @@ it('reports a failed recogniser', async () => {
 
   expect(screen.getByText('Voice input stopped. Please try again.')).toBeOnTheScreen();
 });
+
+it('says when nothing was heard', async () => {
+  await startDictationInto('Brand');
+
+  await pressButton('Stop');
+
+  expect(screen.getByText('Nothing was heard. Tap Voice to try again.')).toBeOnTheScreen();
+});

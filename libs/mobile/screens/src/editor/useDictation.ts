@@ -65,10 +65,10 @@ export function useDictation(form: UseFormReturn<CardDraft>): Dictation {
       setStatus({ inputLabel: input.label, partialText });
       writeText(partialText, false);
     });
-    if (transcript === '') {
-      showSnackbar({ message: 'Nothing was heard. Tap Voice to try again.' });
-    } else {
+    if (transcript !== '') {
       writeText(transcript, true);
+    } else if (navigation.isFocused()) {
+      showSnackbar({ message: 'Nothing was heard. Tap Voice to try again.' });
     }
   }
 

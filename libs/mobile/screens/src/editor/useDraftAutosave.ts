@@ -14,8 +14,10 @@ const AUTOSAVE_INTERVAL_MS = 500;
 interface DraftAutosave {
   /** Stores the form's current values at once. */
   flushDraft: () => void;
-  /** Call it once the card is saved or discarded; the blur that follows still changes the form. */
+  /** Call it before a save or discard; a later change would store the deleted draft again. */
   stopAutosave: () => void;
+  /** Also stores what changed while it was stopped. */
+  resumeAutosave: () => void;
 }
 
 /** Stores the form as a draft while it changes, so that it survives the process being killed. */
@@ -68,5 +70,10 @@ export function useDraftAutosave({
     [flushDraft, lifecycleState],
   );
 
-  return { flushDraft, stopAutosave };
+  function resumeAutosave(): void {
+    isStoppedRef.current = false;
+    flushDraft();
+  }
+
+  return { flushDraft, stopAutosave, resumeAutosave };
 }

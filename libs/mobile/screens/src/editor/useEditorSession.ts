@@ -41,7 +41,7 @@ export function useEditorSession(form: UseFormReturn<CardDraft>, cardId: string)
   const route = useRoute();
   const requestUpgrade = useUpgradeRequest();
   const { haptics } = useServices();
-  const { flushDraft, stopAutosave } = useDraftAutosave(form);
+  const { flushDraft, stopAutosave, resumeAutosave } = useDraftAutosave(form);
   const hasStoredDraft = useAppSelector((state) => selectDraftById(state, cardId) !== undefined);
   const [isResumed] = useState(hasStoredDraft);
   const [isNewCard] = useState(() => selectCardById(store.getState(), cardId) === undefined);
@@ -63,10 +63,23 @@ export function useEditorSession(form: UseFormReturn<CardDraft>, cardId: string)
     navigation.dispatch(action);
   }
 
+  async function saveWithoutAutosave(validatedDraft: CardDraft): Promise<SaveCardResult> {
+    let result: SaveCardResult | undefined;
+    stopAutosave();
+    try {
+      result = await dispatch(saveCard(validatedDraft));
+      return result;
+    } finally {
+      if (result !== 'saved' && !isExitAllowedRef.current) {
+        resumeAutosave();
+      }
+    }
+  }
+
   async function saveWithinLimit(validatedDraft: CardDraft): Promise<SaveCardResult> {
-    const result = await dispatch(saveCard(validatedDraft));
+    const result = await saveWithoutAutosave(validatedDraft);
     const isUpgraded = result === 'cardLimitReached' && (await requestUpgrade('cards'));
-    return isUpgraded ? dispatch(saveCard(validatedDraft)) : result;
+    return isUpgraded ? saveWithoutAutosave(validatedDraft) : result;
   }
 
   async function saveAndExit(validatedDraft: CardDraft): Promise<void> {

@@ -1,3 +1,4 @@
+import { selectDrafts } from '@holdall/features';
 import { screen } from '@testing-library/react-native';
 import {
   buildSamplePdfFile,
@@ -7,6 +8,7 @@ import {
 } from '../../../../../dev/fakes/capture/sampleFiles';
 import { listAttachedSamples, loadOnlyCard } from '../../../../../test/attachments';
 import {
+  enterText,
   openTab,
   pressButton,
   relaunchApp,
@@ -95,4 +97,20 @@ it('saves the file once a full disk has room again', async () => {
   await pressButton('Save');
 
   expect(await listAttachedSamples(app)).toEqual(['policy']);
+});
+
+it('leaves no draft when the form changes during a slow save', async () => {
+  const { fakes, store } = await importIntoNewCard([buildSamplePdfFile('policy')]);
+  let finishDeletion;
+  const deletion = new Promise<void>((resolve) => {
+    finishDeletion = resolve;
+  });
+  jest.spyOn(fakes.fileSystem, 'deletePath').mockResolvedValueOnce().mockReturnValueOnce(deletion);
+  await pressButton('Save');
+
+  await enterText('Notes', 'Late edit');
+  await runAndSettle(() => fakes.appLifecycle.setState('inactive'));
+  await runAndSettle(finishDeletion);
+
+  expect(selectDrafts(store.getState())).toEqual([]);
 });
