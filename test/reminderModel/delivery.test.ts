@@ -71,7 +71,7 @@ it('delivers each due occurrence exactly once, and nothing else, over five years
     totalDeliveryCount += deliveries.length;
   });
 
-  await fc.assert(property, { seed: 20270109, numRuns: 12, unbiased: true });
+  await fc.assert(property, { seed: 20270109, numRuns: 20, unbiased: true });
 
   expect(totalDeliveryCount).toBeGreaterThan(500);
 });

@@ -5,7 +5,7 @@ import type { Reminder } from './reminder';
 /** "This week" is today and this many days after it. */
 export const THIS_WEEK_DAYS = 7;
 
-export type ReminderGroups = Record<'overdue' | 'thisWeek' | 'later', Reminder[]>;
+type ReminderGroups = Record<'overdue' | 'thisWeek' | 'later', Reminder[]>;
 
 export function compareFireTimes(left: { fireAt: string }, right: { fireAt: string }): number {
   return compareStrings(left.fireAt, right.fireAt);

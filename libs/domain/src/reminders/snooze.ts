@@ -13,7 +13,7 @@ export interface SnoozeRange {
   maximumDate: CalendarDate;
 }
 
-export interface SnoozeOption {
+interface SnoozeOption {
   label: string;
   date: CalendarDate;
 }

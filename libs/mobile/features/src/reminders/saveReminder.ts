@@ -17,7 +17,7 @@ interface SaveReminderRequest {
   reminderId?: string;
 }
 
-export type SaveReminderResult =
+type SaveReminderResult =
   | { status: 'saved' | 'unchanged' | 'duplicate'; reminder: Reminder }
   | { status: 'reminderLimitReached' };
 

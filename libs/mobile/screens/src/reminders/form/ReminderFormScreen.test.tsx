@@ -85,6 +85,16 @@ it('makes a second reminder with Add another', async () => {
   expect(listPendingFireTimes(device)).toEqual(['2027-06-05', '2028-01-31'].map(getMorningInstant));
 });
 
+it('refuses a reminder that the date already has', async () => {
+  await openForm();
+  await pressButton('Save reminder');
+  await pressButton('Add another');
+
+  await pressButton('Save reminder');
+
+  expect(screen.getByText(/^You already have this reminder/)).toBeOnTheScreen();
+});
+
 it('asks for the permission only after the first reminder is saved', async () => {
   const device = await openForm({ outcomes: { notifications: 'grantedOnRequest' } });
   expect(device.fakes.notifier.permissionRequestCount).toBe(0);

@@ -33,12 +33,14 @@ export function useSaveReminder(
       return false;
     }
     await dispatch(requestNotificationPermission());
+    const addAnotherAction = {
+      label: 'Add another',
+      onPress: () => navigation.navigate('ReminderForm', { cardId, fieldKey: rule.fieldKey }),
+    };
     showSnackbar({
       message: describeSavedReminder(result.reminder, selectDateContext(getState())),
-      action: {
-        label: 'Add another',
-        onPress: () => navigation.navigate('ReminderForm', { cardId, fieldKey: rule.fieldKey }),
-      },
+      // The late notice needs the snackbar's whole width on a small phone.
+      action: result.reminder.isLate ? undefined : addAnotherAction,
     });
     return true;
   };
