@@ -3,6 +3,7 @@ import type { Cryptography } from './age/cryptography';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CONFUSABLE_CHARACTERS: Record<string, string> = { O: '0', I: '1', L: '1' };
+const SAVED_COPY_HEADING = 'Holdall recovery key';
 const GROUP_COUNT = 7;
 const GROUP_LENGTH = 4;
 const GROUP_SEPARATOR = '-';
@@ -18,7 +19,8 @@ function formatRecoveryKey(characters: string[]): string {
 }
 
 function normalizeTypedCharacters(text: string): string[] {
-  const characters = [...text.normalize('NFKC').toUpperCase().replace(TYPED_SEPARATORS, '')];
+  const keyText = text.replace(SAVED_COPY_HEADING, '').normalize('NFKC');
+  const characters = [...keyText.toUpperCase().replace(TYPED_SEPARATORS, '')];
   return characters.map((character) => CONFUSABLE_CHARACTERS[character] ?? character);
 }
 
@@ -33,6 +35,11 @@ export function generateRecoveryKey(cryptography: Pick<Cryptography, 'getRandomB
 
 export function splitRecoveryKey(recoveryKey: string): string[] {
   return recoveryKey.split(GROUP_SEPARATOR);
+}
+
+/** Returns the text that the user saves. parseRecoveryKey accepts it whole. */
+export function formatSavedRecoveryKey(recoveryKey: string): string {
+  return `${SAVED_COPY_HEADING}\n${recoveryKey}`;
 }
 
 /** Converts a typed or pasted key to the format of generateRecoveryKey. */

@@ -6,13 +6,14 @@ import { updateSettings } from '../settings/settings';
 import type { AppThunk } from '../store/types';
 import { readVaultContent } from './archive/readVault';
 import { writeArchive } from './archive/writeArchive';
+import { throwIfAborted } from './backupResult';
 
 export type ExportResult =
   | { status: 'plusRequired' | 'cancelled' }
   /** Each of `incompleteCardTitles` has an unreadable attachment, which the export omits. */
   | { status: 'shared'; incompleteCardTitles: string[] };
 
-export function exportVault(): AppThunk<ExportResult> {
+export function exportVault(signal?: AbortSignal): AppThunk<ExportResult> {
   return async (dispatch, getState, dependencies) => {
     const { clock, fileSystem, platform, shareSheet } = dependencies;
     if (isLimitReached('export', selectPlan(getState()))) {
@@ -23,7 +24,10 @@ export function exportVault(): AppThunk<ExportResult> {
     const zipPath = `${directory}/${getExportFileName(clock.getNow())}`;
     let isFileInUse = false;
     try {
-      const omittedAttachments = await dispatch(writeArchive(vault, { zipPath, isStrict: false }));
+      const omittedAttachments = await dispatch(
+        writeArchive(vault, { zipPath, isStrict: false, signal }),
+      );
+      throwIfAborted(signal);
       const status = await dispatch(
         runSystemInteraction(() => shareSheet.shareFile(zipPath, 'application/zip')),
       );
@@ -36,6 +40,11 @@ export function exportVault(): AppThunk<ExportResult> {
       const incompleteCardIds = new Set(omittedAttachments.map(({ cardId }) => cardId));
       const incompleteCards = vault.cards.filter(({ id }) => incompleteCardIds.has(id));
       return { status, incompleteCardTitles: incompleteCards.map(({ title }) => title) };
+    } catch (error) {
+      if (signal?.aborted) {
+        return { status: 'cancelled' };
+      }
+      throw error;
     } finally {
       if (!isFileInUse) {
         await fileSystem.deletePath(directory);

@@ -10,5 +10,6 @@ export * from './cloud/backupSetup';
 export { backUpNow, cancelBackup } from './cloud/runBackup';
 export type { DownloadOptions } from './cloud/downloadBackup';
 export * from './cloud/restoreBackup';
+export { signOut } from './cloud/session';
 export * from './exportVault';
 export * from './importExport';

@@ -1,4 +1,4 @@
-import { splitRecoveryKey } from '@holdall/domain';
+import { formatSavedRecoveryKey, splitRecoveryKey } from '@holdall/domain';
 import { runSystemInteraction, useAppDispatch } from '@holdall/features';
 import {
   ActionTile,
@@ -39,7 +39,7 @@ export function RecoveryKeyPanel({ recoveryKey }: { recoveryKey: string }): Reac
     { operation: 'shareContent', failureMessage: 'Couldn’t save your recovery key.' },
     async () => {
       await dispatch(
-        runSystemInteraction(() => shareSheet.shareText(`Holdall recovery key\n${recoveryKey}`)),
+        runSystemInteraction(() => shareSheet.shareText(formatSavedRecoveryKey(recoveryKey))),
       );
     },
   );

@@ -1,17 +1,14 @@
 import { formatCount, type BackupFailure, type CloudBackup } from '@holdall/domain';
 import { restoreBackup, useAppDispatch, type BackupSummary } from '@holdall/features';
 import {
-  EmptyView,
   LargeTitle,
   ListGroup,
   ScreenScrollView,
   TitledSection,
   useShowSnackbar,
 } from '@holdall/ui';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../../common/useAsyncAction';
-import { CloudIllustration } from '../CloudIllustration';
 import { DeleteBackupItem } from '../DeleteBackupItem';
 import { DownloadView } from '../DownloadView';
 import { FailureBanner } from '../FailureBanner';
@@ -26,19 +23,6 @@ interface BackupListStepProps {
   /** Latest first. */
   backups: CloudBackup[];
   onDelete: () => void;
-}
-
-function NoBackupView(): ReactElement {
-  return (
-    <ScreenScrollView>
-      <EmptyView
-        illustration={<CloudIllustration icon={CloudOff} />}
-        title="No backup found"
-        message="This sign-in has no backup. Apple and Google sign-ins each have their own, so use an export to move between them."
-      />
-      <ImportSection />
-    </ScreenScrollView>
-  );
 }
 
 export function BackupListStep({ backups, onDelete }: BackupListStepProps): ReactElement {
@@ -71,9 +55,6 @@ export function BackupListStep({ backups, onDelete }: BackupListStepProps): Reac
   }
   if (download) {
     return <DownloadView download={download} />;
-  }
-  if (backups.length === 0) {
-    return <NoBackupView />;
   }
   return (
     <ScreenScrollView>

@@ -8,6 +8,7 @@ import { CloudIllustration } from '../CloudIllustration';
 import { SignInStep } from '../SignInStep';
 import { BackupListStep } from './BackupListStep';
 import { ImportSection } from './ImportSection';
+import { NoBackupView } from './NoBackupView';
 
 export function RestoreScreen(): ReactElement {
   const [backups, setBackups] = useState<CloudBackup[]>();
@@ -32,7 +33,10 @@ export function RestoreScreen(): ReactElement {
           <ImportSection />
         </SignInStep>
       )}
-      {backups && <BackupListStep backups={backups} onDelete={() => setBackups([])} />}
+      {backups?.length === 0 && <NoBackupView onSignOut={() => setBackups(undefined)} />}
+      {backups && backups.length > 0 && (
+        <BackupListStep backups={backups} onDelete={() => setBackups([])} />
+      )}
     </ScreenLayout>
   );
 }

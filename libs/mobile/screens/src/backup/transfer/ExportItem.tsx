@@ -20,7 +20,7 @@ import {
 } from '@holdall/ui';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../../common/useAsyncAction';
 import { useUpgradeRequest } from '../../plus/useUpgradeRequest';
 
@@ -58,8 +58,10 @@ export function ExportItem(): ReactElement {
   const { lastExportAt } = useAppSelector(selectSettings);
   const isLocked = isLimitReached('export', useAppSelector(selectPlan));
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
+  const controllerRef = useRef<AbortController>(undefined);
 
   function closeSheet(): void {
+    controllerRef.current?.abort();
     setOpenSheet(undefined);
   }
 
@@ -76,7 +78,8 @@ export function ExportItem(): ReactElement {
       onFailure: (failureMessage) => setOpenSheet({ name: 'warning', failureMessage }),
     },
     async () => {
-      const result = await dispatch(exportVault());
+      controllerRef.current = new AbortController();
+      const result = await dispatch(exportVault(controllerRef.current.signal));
       closeSheet();
       if (result.status === 'shared' && result.incompleteCardTitles.length > 0) {
         setOpenSheet({ name: 'incomplete', cardTitles: result.incompleteCardTitles });
