@@ -62,7 +62,7 @@ export function createFakeBackupServer({
 }: FakeContext): FakeBackupServer {
   const getMode = outcomes.declareOutcome('backupServer', SERVER_MODES);
 
-  async function respond(
+  async function respondIfAuthorized(
     request: HttpRequest,
     handleRequest: (owner: string) => Promise<HttpResponse>,
     owner = server.storage.ownersByToken.get(getToken(request)),
@@ -118,10 +118,10 @@ export function createFakeBackupServer({
     getMode,
     sendJson(request) {
       const { idToken } = (request.body ?? {}) as { idToken?: string };
-      return respond(request, (owner) => handleJsonRequest(request, owner), idToken);
+      return respondIfAuthorized(request, (owner) => handleJsonRequest(request, owner), idToken);
     },
     uploadFile: (request) =>
-      respond(request, async (owner) => {
+      respondIfAuthorized(request, async (owner) => {
         const bytes = await fileSystem.readBytes(request.filePath);
         await simulateTransfer(request, bytes.length);
         const meta = {
@@ -134,7 +134,7 @@ export function createFakeBackupServer({
         return createResponse(201, meta);
       }),
     downloadFile: (request) =>
-      respond(request, async (owner) => {
+      respondIfAuthorized(request, async (owner) => {
         const backup = listBackups(owner).find(
           ({ meta }) => request.path === `/backups/${meta.id}`,
         );

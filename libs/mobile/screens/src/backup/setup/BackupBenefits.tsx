@@ -19,7 +19,7 @@ export function BackupBenefits(): ReactElement {
         <ListItem
           leading={<CategoryIcon icon={RefreshCw} tint="teal" />}
           title="It keeps itself up to date"
-          subtitle="Once a day, when you open Holdall on Wi-Fi. The last three backups are kept."
+          subtitle="On Wi-Fi, once a day, when you open Holdall. The last three backups are kept."
         />
         <ListItem
           leading={<CategoryIcon icon={UserRoundCheck} tint="sky" />}

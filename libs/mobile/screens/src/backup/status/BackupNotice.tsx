@@ -2,6 +2,7 @@ import { isTransientFailure, type BackupFailure } from '@holdall/domain';
 import {
   selectBackupFailure,
   selectBackupQuestion,
+  selectBackupSetup,
   selectCardById,
   useAppSelector,
   type BackupQuestion,
@@ -16,7 +17,10 @@ const QUESTION_MESSAGES = {
   mostCardsMissing: 'Your vault has lost more than half of its cards since the last backup.',
 } satisfies Record<BackupQuestion, string>;
 
-function describeFailure(failure: BackupFailure, cardTitle: string | undefined): string {
+function describeFailure(
+  failure: BackupFailure,
+  { cardTitle, isSetUp }: { cardTitle?: string; isSetUp: boolean },
+): string {
   if (cardTitle !== undefined) {
     return `An attachment on “${cardTitle}” can’t be read. Remove or replace it, then back up again.`;
   }
@@ -24,13 +28,14 @@ function describeFailure(failure: BackupFailure, cardTitle: string | undefined):
   if (failure.reason === 'notSignedIn' || failure.reason === 'unauthorized') {
     return `${message} Choose Back up now to sign in.`;
   }
-  return isTransientFailure(failure)
+  return isSetUp && isTransientFailure(failure)
     ? `${message} Holdall tries again when it next starts.`
     : message;
 }
 
 /** Explains why the last attempt did not upload. */
 export function BackupNotice(): ReactElement | null {
+  const { isSetUp } = useAppSelector(selectBackupSetup);
   const question = useAppSelector(selectBackupQuestion);
   const failure = useAppSelector(selectBackupFailure);
   const cardTitle = useAppSelector((state) =>
@@ -51,7 +56,7 @@ export function BackupNotice(): ReactElement | null {
         tone="danger"
         icon={CloudOff}
         title="Backup unavailable"
-        message={describeFailure(failure, cardTitle)}
+        message={describeFailure(failure, { cardTitle, isSetUp })}
       />
     );
   }
