@@ -24,7 +24,7 @@ defineScreenshot(
   async (page) => {
     await startBackup(page);
     await pressButton(page, 'Continue with Google');
-    await page.getByText('Backup unavailable').waitFor();
+    await page.getByText('Backup unavailable').filter({ visible: true }).waitFor();
   },
 );
 
@@ -61,6 +61,15 @@ defineScreenshot('backup-cards-missing', PLUS, async (page) => {
   await page.reload();
   await startBackup(page);
   await page.getByText('Back up with fewer cards?').waitFor();
+});
+
+defineScreenshot('backup-attention', PLUS, async (page) => {
+  await setUpBackup(page);
+  await page.evaluate(() => window.fakes.fileSystem.deletePath('/container/data/attachments'));
+  await pressButton(page, /^Back up now/);
+  await page.getByText('Backup unavailable').waitFor();
+  await page.reload();
+  await page.getByText('Your backup needs attention').waitFor();
 });
 
 defineScreenshot('backup-existing', PLUS, async (page) => {

@@ -7,7 +7,7 @@ export {
   type BackupQuestion,
 } from './cloud/backupSlice';
 export * from './cloud/backupSetup';
-export { backUpNow, cancelBackup } from './cloud/runBackup';
+export { backUpNow, cancelBackup, recordSetupFailure } from './cloud/runBackup';
 export type { DownloadOptions } from './cloud/downloadBackup';
 export * from './cloud/restoreBackup';
 export { signOut } from './cloud/session';

@@ -14,10 +14,17 @@ interface SignInStepProps {
   children: ReactNode;
   /** Receives the owner's backups, latest first. */
   onSignIn: (backups: CloudBackup[]) => void | Promise<void>;
+  onFailure?: (failure: BackupFailure) => Promise<void>;
 }
 
 /** The first step of set-up and of Restore. It is skipped when a session exists. */
-export function SignInStep({ title, subtitle, children, onSignIn }: SignInStepProps): ReactElement {
+export function SignInStep({
+  title,
+  subtitle,
+  children,
+  onSignIn,
+  onFailure,
+}: SignInStepProps): ReactElement {
   const dispatch = useAppDispatch();
   const [failure, setFailure] = useState<BackupFailure>();
   const [isCheckingSession, setIsCheckingSession] = useState(true);
@@ -29,6 +36,7 @@ export function SignInStep({ title, subtitle, children, onSignIn }: SignInStepPr
       await onSignIn(result.value);
     } else {
       setFailure(result);
+      await onFailure?.(result);
     }
   });
 

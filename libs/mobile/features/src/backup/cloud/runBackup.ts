@@ -1,4 +1,9 @@
-import { isLimitReached, type BackupRecord, type BackupTrigger } from '@holdall/domain';
+import {
+  isLimitReached,
+  type BackupFailure,
+  type BackupRecord,
+  type BackupTrigger,
+} from '@holdall/domain';
 import { reportFailure } from '../../app/actions';
 import { selectPlan } from '../../plus/entitlementSlice';
 import type { AppThunk, Dependencies } from '../../store/types';
@@ -16,6 +21,14 @@ interface RunningBackup {
 
 /** At most one for each store. It is not serialisable, so it is not in the state. */
 const runningBackups = new WeakMap<Dependencies, RunningBackup>();
+
+function createRunningRecord(
+  { clock, createId }: Dependencies,
+  trigger: BackupTrigger,
+): BackupRecord {
+  const startedAt = clock.getNow().toISOString();
+  return { id: createId(), trigger, startedAt, bytes: 0, state: 'running' };
+}
 
 function finishRecord(record: BackupRecord, result: BackupResult<UploadOutcome>): AppThunk {
   return (_dispatch, _getState, { backupRepository, clock }) => {
@@ -43,14 +56,8 @@ function recordBackupAttempt(
   options: UploadOptions,
   signal: AbortSignal,
 ): AppThunk<BackupOutcome> {
-  return async (dispatch, _getState, { backupRepository, clock, createId }) => {
-    const record: BackupRecord = {
-      id: createId(),
-      trigger,
-      startedAt: clock.getNow().toISOString(),
-      bytes: 0,
-      state: 'running',
-    };
+  return async (dispatch, _getState, dependencies) => {
+    const record = createRunningRecord(dependencies, trigger);
 
     function showProgress(fraction: number): void {
       dispatch(setBackupStatus({ percent: Math.round(fraction * 100) }));
@@ -59,7 +66,7 @@ function recordBackupAttempt(
     showProgress(0);
     const result = await dispatch(
       catchBackupFailure('backUp', async () => {
-        await backupRepository.upsertBackupRecord(record);
+        await dependencies.backupRepository.upsertBackupRecord(record);
         return dispatch(uploadVault(options, { signal, onProgress: showProgress }));
       }),
     );
@@ -101,6 +108,16 @@ export function runBackup(trigger: BackupTrigger, options: UploadOptions): AppTh
 
 export function backUpNow({ isCardLossConfirmed = false } = {}): AppThunk<BackupOutcome> {
   return runBackup('manual', { isInteractive: true, isCardLossConfirmed });
+}
+
+/** Records a backup that the user asked for but that failed while it was being set up. */
+export function recordSetupFailure({ reason }: BackupFailure): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    await dispatch(
+      finishRecord(createRunningRecord(dependencies, 'manual'), { ok: false, reason }),
+    );
+    dispatch(setBackupStatus({ failure: { reason } }));
+  };
 }
 
 /** Resolves when the running backup, if any, has stopped. */

@@ -52,10 +52,10 @@ export function RecoveryKeyForm({
           }}
           onSubmitEditing={submitForm}
         />
+        <ActionButton label="Cancel" variant="text" isCompact onPress={onCancel} />
       </ScreenScrollView>
       <ScreenFooter>
         <ActionButton label="Unlock backup" onPress={submitForm} />
-        <ActionButton label="Cancel" variant="text" isCompact onPress={onCancel} />
       </ScreenFooter>
     </>
   );

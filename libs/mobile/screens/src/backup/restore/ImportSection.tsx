@@ -7,10 +7,7 @@ export function ImportSection(): ReactElement {
   return (
     <TitledSection title="From a file">
       <ListGroup>
-        <ImportItem
-          subtitle="Also moves a vault between iPhone and Android"
-          onImport={useOpenVault()}
-        />
+        <ImportItem subtitle="From an iPhone or an Android phone" onImport={useOpenVault()} />
       </ListGroup>
     </TitledSection>
   );

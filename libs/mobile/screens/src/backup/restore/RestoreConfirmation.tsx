@@ -32,15 +32,15 @@ export function RestoreConfirmation({
           title="Restore this backup?"
           message={`Made ${formatInstant(createdAt, dateContext)}, with ${contents}.`}
         />
-      </ScreenScrollView>
-      <ScreenFooter>
         {isDestructive && (
           <AlertBanner
             tone="warning"
             title={`It replaces the ${formatCount(localCardCount, 'card')} on this phone`}
-            message="Recently deleted is emptied too. You can’t undo this."
+            message="Recently deleted is emptied too."
           />
         )}
+      </ScreenScrollView>
+      <ScreenFooter>
         <ActionButton
           label={isDestructive ? 'Replace and restore' : 'Restore'}
           variant={isDestructive ? 'danger' : 'primary'}

@@ -4,6 +4,7 @@ import {
   createVaultDevice,
   launchBackedUpVault,
   launchSecondPhone,
+  listBackupRecords,
   listServerBackups,
   RECOVERY_KEY,
 } from '../../../../../../test/backup/backupDevice';
@@ -52,10 +53,13 @@ it('uploads nothing until the user shows that they have the key', async () => {
   expect(listServerBackups(app)).toEqual([]);
 });
 
-it('reports a cancelled sign-in', async () => {
-  await signInOnDevice(await createVaultDevice({}, { outcomes: { signIn: 'cancelled' } }));
+it('reports and records a cancelled sign-in', async () => {
+  const app = await signInOnDevice(
+    await createVaultDevice({}, { outcomes: { signIn: 'cancelled' } }),
+  );
 
   expect(screen.getByText('You’re not signed in.')).toBeOnTheScreen();
+  expect(await listBackupRecords(app)).toMatchObject([{ state: 'failed', error: 'notSignedIn' }]);
 });
 
 it('reuses the key of an earlier set-up', async () => {

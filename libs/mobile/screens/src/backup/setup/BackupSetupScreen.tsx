@@ -3,6 +3,7 @@ import {
   backUpNow,
   completeBackupSetup,
   createRecoveryKey,
+  recordSetupFailure,
   revealRecoveryKey,
   useAppDispatch,
 } from '@holdall/features';
@@ -64,6 +65,7 @@ export function BackupSetupScreen(): ReactElement {
           title="Cloud backup"
           subtitle="Lose your phone, and still get everything back."
           onSignIn={handleSignIn}
+          onFailure={(failure) => dispatch(recordSetupFailure(failure))}
         >
           <BackupBenefits />
         </SignInStep>

@@ -55,10 +55,10 @@ function KeyCheckForm({
           }}
           onSubmitEditing={submitForm}
         />
+        <ActionButton label="Show the key again" variant="text" isCompact onPress={onBack} />
       </ScreenScrollView>
       <ScreenFooter>
         <ActionButton label="Turn on backup" onPress={submitForm} />
-        <ActionButton label="Show the key again" variant="text" isCompact onPress={onBack} />
       </ScreenFooter>
     </>
   );

@@ -1,0 +1,27 @@
+import { saveCard } from '@holdall/features';
+import { screen } from '@testing-library/react-native';
+import { launchBackedUpVault } from '../../../../../test/backup/backupDevice';
+import { buildDraft } from '../../../../../test/builders';
+import { pressButton, renderOnDevice } from '../../../../../test/renderApp';
+
+async function launchWithFailingDailyBackup(serverMode: string) {
+  const app = await launchBackedUpVault({});
+  await app.store.dispatch(saveCard(buildDraft()));
+  app.clock.advanceDays(2);
+  app.fakes.outcomes.setOutcome('backupServer', serverMode);
+  await renderOnDevice(app);
+}
+
+it('leads from the Vault to the cause when the session was revoked', async () => {
+  await launchWithFailingDailyBackup('unauthorized');
+
+  await pressButton('Review');
+
+  expect(screen.getByText(/Your sign-in is no longer valid/)).toBeOnTheScreen();
+});
+
+it('stays hidden for a failure that the next launch retries', async () => {
+  await launchWithFailingDailyBackup('unavailable');
+
+  expect(screen.queryByText('Your backup needs attention')).toBeNull();
+});
