@@ -74,9 +74,7 @@ async function replaceRows(
   for (const category of records.customCategories) {
     await categoryRepository.upsertCategory(category);
   }
-  for (const card of records.cards) {
-    await cardRepository.upsertCard(card);
-  }
+  await cardRepository.upsertCards(records.cards);
   for (const reminder of records.reminders) {
     await reminderRepository.upsertReminder(reminder);
   }

@@ -16,15 +16,14 @@ import {
   ListItem,
   ProgressTrack,
   SPACING,
-  StatusBadge,
   useShowSnackbar,
 } from '@holdall/ui';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../common/useAsyncAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { PlusBadge } from '../../plus/PlusBadge';
 import { useUpgradeRequest } from '../../plus/useUpgradeRequest';
 
 const ICON_SIZE = 40;
@@ -102,7 +101,7 @@ export function BackupStatusItem({ isLocked }: { isLocked: boolean }): ReactElem
         leading={BACKUP_ICON}
         title="Back up now"
         subtitle={subtitle}
-        badge={isLocked && <StatusBadge label="Plus" icon={Lock} />}
+        badge={isLocked && <PlusBadge />}
         hasChevron={isLocked || !lastBackup}
         onPress={() => startBackup(false)}
       />

@@ -15,13 +15,12 @@ import {
   ListGroup,
   ListItem,
   ModalSheet,
-  StatusBadge,
   useShowSnackbar,
 } from '@holdall/ui';
 import Download from 'lucide-react-native/icons/download';
-import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../../common/useAsyncAction';
+import { PlusBadge } from '../../plus/PlusBadge';
 import { useUpgradeRequest } from '../../plus/useUpgradeRequest';
 
 type OpenSheet =
@@ -95,7 +94,7 @@ export function ExportItem(): ReactElement {
         leading={<CategoryIcon icon={Download} />}
         title="Export"
         subtitle={lastExportAt && `Last export ${formatInstant(lastExportAt, dateContext)}`}
-        badge={isLocked && <StatusBadge label="Plus" icon={Lock} />}
+        badge={isLocked && <PlusBadge />}
         hasChevron
         onPress={showWarning}
       />
