@@ -68,7 +68,7 @@ const documentLines = fc.oneof(
   fc.array(fc.record({ text, frame: fc.constant(null) })),
   fc.tuple(...PASSPORT_ZONE.map(mutateLine)),
   fc.tuple(
-    ...['IDFRALINDQVIST<<<<<<<<<<<<<<<<751001', '8806923102858LEO<<<<<<<<<<<1706147M6'].map(
+    ...['IDFRALINDQVIST<<<<<<<<<<<<<<<<751001', '1906751004211LEO<<<<<<<<<<<1706147M6'].map(
       mutateLine,
     ),
   ),
@@ -104,7 +104,7 @@ it('never throws, and points only at lines of its input', () => {
   );
 });
 
-it('yields storable fields for any text, read as any type', () => {
+it('yields storable fields for every text and card type', () => {
   fc.assert(
     fc.property(documentLines, fc.constantFrom(...SCAN_TYPE_IDS), (lines, typeId) => {
       const review = changeScanType(

@@ -1,5 +1,4 @@
 import { compileKeywords, compileWholeWords } from './compileKeywords';
-import { RECEIPT_TITLES } from './receiptKeywords';
 
 export const LEGAL_FORM = compileKeywords({
   en: 'ltd, limited, llc, llp, inc, plc, corp, corporation, pty, pte, pvt, enterprise, trading',
@@ -22,15 +21,36 @@ export const NAME_INTRODUCTION = compileKeywords({
   nl: 'welkom bij, verkocht door',
 });
 
-/** Words of the titles, greetings and transaction data that share the heading with the name. */
-export const BOILERPLATE = compileKeywords(RECEIPT_TITLES, {
-  en: `welcome, thank, copy, duplicate, reprint, customer, cashier, server, order, check, date, tel, phone:, fax,
-    for shopping, survey, feedback, chance, please, your, number, reg no, co no, co reg, company no, vat, gst, page, dear`,
-  de: 'willkommen, danke, vielen dank, kopie, kunde, datum, telefon, tisch, seite, öffnungszeiten',
-  fr: 'bienvenue, merci de, copie, client, caisse, serveur, caissier, sur place',
-  es: 'bienvenido, gracias, copia, fecha, teléfono, cif, nif',
-  it: 'benvenut, grazie, p.iva, tavolo',
-  nl: 'welkom, bedankt, klant, adres, pagina',
+/** Parts of the titles, greetings and transaction data that share the heading with the name. */
+export const BOILERPLATE = compileKeywords({
+  en: `receipt, invoice, cash bill, cash sale, guest check, confirmation, welcome, thank, duplicate,
+    reprint, customer, cashier, tel, phone:, fax, survey, feedback, chance to, please, for shopping,
+    number, reg no, co no, co reg, company no, vat, gst, abn, return, refund`,
+  de: 'rechnung, quittung, kassenbon, beleg, willkommen, danke, vielen dank, datum, öffnungszeiten',
+  fr: 'facture, bienvenue, merci de, caisse, serveur, caissier, sur place',
+  es: 'factura, recibo, bienvenido, gracias, fecha, cif, nif',
+  it: 'fattura, scontrino, ricevuta, documento commerciale, benvenut, grazie, p.iva',
+  nl: 'factuur, kassabon, welkom, bedankt, pagina',
+});
+
+/** Words that are a title or a label on their own, but also occur in names: "Copy Corner". */
+export const HEADING_LABEL = compileWholeWords({
+  en: 'bill, sale, cash, copy, order, check, table, server, store, date, page, phone',
+  de: 'bon, kopie, kunde, kasse, tisch, seite, telefon',
+  fr: 'ticket, reçu, vente, copie, client, téléphone',
+  es: 'tique, venta, copia, mesa, teléfono',
+  it: 'vendita, tavolo, cliente',
+  nl: 'klant, tafel, kassa, adres',
+});
+
+/** Heads the customer's own name and address on an invoice. */
+export const RECIPIENT_LABEL = compileKeywords({
+  en: 'bill to, billed to, ship to, sold to, deliver to, billing address, shipping address, delivery address',
+  de: 'rechnungsadresse, rechnungsanschrift, lieferadresse, lieferanschrift',
+  fr: 'adresse de facturation, adresse de livraison, facturé à:',
+  es: 'dirección de facturación, dirección de envío, facturar a',
+  it: 'indirizzo di fatturazione, indirizzo di spedizione, destinatario',
+  nl: 'factuuradres, afleveradres, bezorgadres',
 });
 
 export const STREET_WORD = compileWholeWords({

@@ -1,15 +1,13 @@
-import { compileKeywords, compileWholeWords, type KeywordTable } from './compileKeywords';
+import { compileKeywords, compileWholeWords } from './compileKeywords';
 
-export const RECEIPT_TITLES: KeywordTable = {
+export const RECEIPT_TITLE = compileKeywords({
   en: 'receipt, invoice, bill, cash bill, cash sale, guest check, order confirmation',
   de: 'rechnung, quittung, kassenbon, beleg, bon',
   fr: 'facture, ticket, reçu',
   es: 'factura, recibo, tique',
   it: 'fattura, scontrino, ricevuta, documento commerciale',
   nl: 'factuur, kassabon, kwitantie',
-};
-
-export const RECEIPT_TITLE = compileKeywords(RECEIPT_TITLES);
+});
 
 export const PURCHASE_DATE_LABEL = compileKeywords({
   en: 'invoice date, purchase date, date of purchase, receipt date, issue date, date of issue',

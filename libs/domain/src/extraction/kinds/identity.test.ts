@@ -46,6 +46,15 @@ describe('machine-readable zone', () => {
     });
   });
 
+  it('is read from a French ID card of the layout before 2021', () => {
+    const values = extractValues([
+      'IDFRALINDQVIST<<<<<<<<<<<<<<<<751001',
+      '1906751004211LEO<<<<<<<<<<<1706147M6',
+    ]);
+
+    expect(values).toMatchObject({ documentNumber: '190675100421', givenNames: 'LEO' });
+  });
+
   it('is read despite spaces, guillemets and missing fillers', () => {
     const values = extractValues([
       'p<SWE LINDQVIST«LEO««<',
@@ -86,6 +95,12 @@ describe('machine-readable zone', () => {
       expect(details[key]?.confidence).toBe('low');
     },
   );
+
+  it('gives a number low confidence when its check digit cannot detect the misreading', () => {
+    const { details } = extractFromRows([NAME_LINE, DATA_LINE.replace('X5530218C', 'X55302L8C')]);
+
+    expect(details.documentNumber?.confidence).toBe('low');
+  });
 
   it('gives every value of a clean zone high confidence', () => {
     const { details } = extractFromRows(PASSPORT_ZONE);

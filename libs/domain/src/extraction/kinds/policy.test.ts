@@ -10,6 +10,7 @@ it.each([
       'Total premium|£214.80',
     ],
   ],
+  ['en-IE', ['Your policy number is FH-7731-406', 'Your policy renews on 18 October 2027.']],
   ['en-US', ['Policy #|FH-7731-406', 'Policy period: 10/18/2026 to 10/18/2027']],
   ['de-DE', ['Versicherungsschein-Nr. FH-7731-406', 'Ablauf: 18.10.2027']],
   ['fr-FR', ['Contrat n° FH-7731-406', 'Date d’échéance : 18 octobre 2027']],

@@ -12,6 +12,7 @@ import {
 import { RECEIPT_TITLE, RETURN_KEYWORD } from '../keywords/receiptKeywords';
 import { hasMatchingRow } from '../layout/groupRows';
 import type { ParsedDocument } from '../parseDocument';
+import { listAmountRows } from '../receipt/listAmountRows';
 import { findLabelledDate, listLabelledDates } from '../values/findDates';
 import { findIssuerName } from '../values/findIssuerName';
 import { findLabelledCode, findLabelledText } from '../values/findLabelledText';
@@ -28,6 +29,14 @@ function findPeriodEnd(document: ParsedDocument): ExtractedDetail | undefined {
   return createDetail(end.value, end.isOrderSettled, [end]);
 }
 
+/** An invoice can quote a contract number. */
+function isInvoice({ rows }: ParsedDocument): boolean {
+  return (
+    hasMatchingRow(rows.slice(0, TITLE_ROW_COUNT), RECEIPT_TITLE) &&
+    listAmountRows(rows).some(({ role }) => role === 'total' || role === 'amountDue')
+  );
+}
+
 export function readPolicy(document: ParsedDocument): KindReading {
   const { rows } = document;
   const anyLabel = ANY_POLICY_LABEL;
@@ -38,11 +47,11 @@ export function readPolicy(document: ParsedDocument): KindReading {
     policyNumber: policyNumber ?? findLabelledCode(rows, { label: ACCOUNT_NUMBER_LABEL, anyLabel }),
     renewalDate: findLabelledDate(document, RENEWAL_DATE_LABEL) ?? findPeriodEnd(document),
   };
-  // A receipt prints a "return policy", and an invoice can quote a contract number.
+  // A receipt prints a "return policy".
   const hasPolicyKeyword = rows.some(
     ({ foldedText }) => POLICY_KEYWORD.test(foldedText) && !RETURN_KEYWORD.test(foldedText),
   );
-  const isInvoice = hasMatchingRow(rows.slice(0, TITLE_ROW_COUNT), RECEIPT_TITLE);
+
   const hasTerm = hasPolicyKeyword && details.renewalDate !== undefined;
-  return { details, isMatch: !isInvoice && (policyNumber !== undefined || hasTerm) };
+  return { details, isMatch: (policyNumber !== undefined || hasTerm) && !isInvoice(document) };
 }

@@ -150,6 +150,9 @@ describe('merchant', () => {
   it.each([
     [['TAX INVOICE', 'Northway Sports'], 'Northway Sports'],
     [['Welcome to Northway Sports!'], 'Northway Sports'],
+    [['*** COPY ***', 'Copy Corner'], 'Copy Corner'],
+    [['Linkwell', 'Bill to', 'Quinn Plumbing Ltd'], 'Linkwell'],
+    [['JB', 'Mill Lane services'], 'JB'],
     [['NORTHWAY', 'SPORTS', '12 Mill Road'], 'NORTHWAY SPORTS'],
     [['Falkner GmbH - Uferweg 4 - 12345 Altstadt'], 'Falkner GmbH'],
     [['Run further, feel better', 'Northway Sports', 'www.northwaysports.com'], 'Northway Sports'],

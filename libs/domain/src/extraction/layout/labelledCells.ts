@@ -1,7 +1,7 @@
 import { measureHorizontalOverlap, type TextCell, type TextRow } from './groupRows';
 
-/** The punctuation between a label and its value: ".: " in "No.: 12". */
-const LEADING_SEPARATOR = /^(?:\(s\))?[\s.:#=)°/–-]*/;
+/** The text between a label and its value: ".: " in "No.: 12", " is " in "number is 12". */
+const LEADING_SEPARATOR = /^(?:\(s\)| (?:is|ist|lautet|est|es)(?=[ :]))?[\s.:#=)°/–-]*/;
 
 export function sliceCell(cell: TextCell, start: number, end?: number): TextCell {
   return {
@@ -12,7 +12,7 @@ export function sliceCell(cell: TextCell, start: number, end?: number): TextCell
 }
 
 function trimSeparator(cell: TextCell): TextCell {
-  return sliceCell(cell, LEADING_SEPARATOR.exec(cell.foldedText)?.[0].length ?? 0);
+  return sliceCell(cell, LEADING_SEPARATOR.exec(cell.text)?.[0].length ?? 0);
 }
 
 function findCellBelow(

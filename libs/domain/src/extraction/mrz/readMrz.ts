@@ -12,6 +12,8 @@ import { repairDocumentNumber } from './repairDocumentNumber';
 
 interface ParsedZone extends MrzZone {
   fields: Details[];
+  /** A French ID card spreads its number over three fields. */
+  documentNumber: string | null;
 }
 
 const CHECK_DIGIT_FIELDS: FieldName[] = [
@@ -22,8 +24,15 @@ const CHECK_DIGIT_FIELDS: FieldName[] = [
 /** A page holds one or two zones; the limit bounds the work on text that only resembles them. */
 const MAX_ZONE_COUNT = 6;
 const MAX_VALIDITY_YEARS = 50;
+/** A check digit is the same for G and 6, for L and 1, and for a final K and the filler. */
+const UNVERIFIABLE_CHARACTER = /[GL]|K$/;
 /** The document codes of residence permits: "IR", "AR". */
 const RESIDENCE_PERMIT_CODE = /^[IAC][RT]/;
+
+function parseZone(zone: MrzZone): ParsedZone {
+  const { details, documentNumber } = parse(repairDocumentNumber(zone.lines));
+  return { ...zone, fields: details, documentNumber };
+}
 
 function isFieldValid(zone: ParsedZone, name: FieldName): boolean {
   return zone.fields.some(({ field, valid }) => field === name && valid);
@@ -49,9 +58,17 @@ function readField(zone: ParsedZone, name: FieldName): ExtractedDetail | undefin
 
 function readDocumentNumber(zone: ParsedZone): ExtractedDetail | undefined {
   const number = readField(zone, 'documentNumber');
-  // G counts as 16, so a check digit cannot tell it from a 6.
-  const isVerified = isFieldValid(zone, 'documentNumberCheckDigit') && !number?.value.includes('G');
-  return number && (isVerified ? number : { ...number, confidence: 'low' });
+
+  const isVerified =
+    isFieldValid(zone, 'documentNumberCheckDigit') &&
+    !UNVERIFIABLE_CHARACTER.test(number?.value ?? '');
+  return (
+    number && {
+      ...number,
+      value: zone.documentNumber ?? number.value,
+      confidence: isVerified ? number.confidence : 'low',
+    }
+  );
 }
 
 /** Names have no check digit, so any noise on their line makes them low confidence. */
@@ -93,10 +110,7 @@ function classifyDocumentCode(firstLine: string): IdentityDocumentType {
 export function readMrz({ rows, today }: ParsedDocument): ExtractedDetails | undefined {
   const [zone] = locateMrzZones(rows)
     .slice(0, MAX_ZONE_COUNT)
-    .map((candidate) => ({
-      ...candidate,
-      fields: parse(repairDocumentNumber(candidate.lines)).details,
-    }))
+    .map(parseZone)
     .filter(
       (candidate) =>
         isFieldValid(candidate, 'birthDate') || isFieldValid(candidate, 'expirationDate'),

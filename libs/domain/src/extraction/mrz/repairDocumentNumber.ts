@@ -8,7 +8,7 @@ interface Reading {
 
 /** One in ten wrong readings passes a check digit, so only the likeliest are tried. */
 const MAX_READING_COUNT = 12;
-const NUMBER_FIELD_LENGTH = 9;
+
 /** Issuers avoid the letter O, so a zero is likelier than the O that was read. */
 const COSTS = { letterOToZero: -0.5, letterToDigit: 1, digitToLetter: 1.5, classChange: 0.3 };
 const LETTER = /[A-Z]/;
@@ -63,7 +63,7 @@ export function repairDocumentNumber(lines: string[]): string[] {
     return lines;
   }
   const remainder = line.slice(field.start);
-  const number = LONG_NUMBER.exec(remainder)?.[0] ?? remainder.slice(0, NUMBER_FIELD_LENGTH);
+  const number = LONG_NUMBER.exec(remainder)?.[0] ?? line.slice(field.start, field.ranges[0]?.end);
   const candidates = [...listReadings(number), number].map((reading) => {
     const repairedLine = line.slice(0, field.start) + reading + remainder.slice(number.length);
     return lines.map((text, index) => (index === field.line ? repairedLine : text));

@@ -50,3 +50,14 @@ it('appends a value that the card has no field for', () => {
 
   expect(fields.map(({ value }) => value)).toEqual(['558201', 'WM-8400']);
 });
+
+it('replaces the currency together with its amount', () => {
+  const savedPrice = buildField({ key: 'price', type: 'money', value: '90.00', currency: 'GBP' });
+
+  const fields = mergeScannedFields(
+    [savedPrice],
+    [{ ...savedPrice, value: '105.00', currency: 'EUR' }],
+  );
+
+  expect(fields).toMatchObject([{ value: '105.00', currency: 'EUR' }]);
+});

@@ -71,6 +71,7 @@ export function mergeScannedFields(
       mergedFields[cardFields.indexOf(cardField)] = {
         ...cardField,
         value: scannedField.value,
+        currency: scannedField.currency,
         isSensitive,
       };
     } else {

@@ -86,9 +86,10 @@ export function changeScanType(
   const { kind } = SCAN_TYPES[typeId];
   const details = kind === 'unknown' ? {} : extractDetailsOfKind(lines, kind, context);
   const items = createItems(typeId, details, context.defaultCurrency).map((item) => {
-    const previousItem = findReviewItem(review, item.field.key);
+    const { key, label, required } = item.field;
+    const previousItem = findReviewItem(review, key);
     return previousItem?.field.value
-      ? { ...previousItem, field: { ...item.field, value: previousItem.field.value } }
+      ? { ...previousItem, field: { ...previousItem.field, label, required } }
       : item;
   });
   return { ...review, typeId, isTypeSetByUser: true, items };

@@ -24,7 +24,7 @@ export const SCAN_TYPES = {
     indefiniteName: 'a residence permit',
   },
   product: { kind: 'productLabel', name: 'Product label', indefiniteName: 'a product label' },
-  policy: { kind: 'policy', name: 'Policy or contract', indefiniteName: 'a policy or contract' },
+  policy: { kind: 'policy', name: 'Policy or contract', indefiniteName: 'a policy' },
   detail: { kind: 'unknown', name: 'Other document', indefiniteName: 'another document' },
 } as const satisfies Record<string, ScanType>;
 

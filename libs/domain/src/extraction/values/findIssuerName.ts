@@ -1,8 +1,10 @@
 import { createDetail, type ExtractedDetail } from '../extraction';
 import {
   BOILERPLATE,
+  HEADING_LABEL,
   LEGAL_FORM,
   NAME_INTRODUCTION,
+  RECIPIENT_LABEL,
   STREET_WORD,
 } from '../keywords/headingKeywords';
 import type { TextCell, TextRow } from '../layout/groupRows';
@@ -11,25 +13,30 @@ import { computeMedianHeight } from '../layout/straightenFrames';
 import { DECIMAL_AMOUNT, findAmounts } from './findAmounts';
 
 const HEADING_ROW_COUNT = 12;
+const ADDRESS_ROW_COUNT = 5;
 const MIN_LETTER_COUNT = 3;
 const MAX_NAME_LENGTH = 70;
 const SCORES = {
-  legalForm: 2.5,
+  legalForm: 3.5,
   webDomain: 2,
-  introduction: 2,
+  labelWord: -1.5,
   relativeHeight: 1.5,
-  precedingName: -1,
+  precedingName: -0.5,
+  precedingCell: -0.4,
 };
 const MAX_RELATIVE_HEIGHT = 2;
 const MAX_NAME_LINE_COUNT = 3;
 const MIN_STACKED_HEIGHT_RATIO = 0.65;
 
+/** Anything but a letter of folded Latin or another script: "&", "4". */
 const NON_LETTER = /[^a-z\u0370-\u1fff\u3040-\ud7ff]/g;
 /** A price, time, date, postcode, phone number or web address: "4.50", "15:42", "62701", "www.". */
 const TRANSACTION_DATA = /\d[.,:/-]\d\d|\d{5}|[$£€]\d|www\.|http|\.com\/|[a-z]@[a-z]/;
 /** "12 mill road" */
 const HOUSE_NUMBER = /^\d{3,}|^\d+[a-z]?,/;
 const DIGIT = /\d/;
+/** "JB". Anywhere but on the first line, two letters are noise. */
+const INITIALS = /^[A-Z]{2}$/;
 /** "example" in "www.example.com" and "help@example.com". */
 const WEB_DOMAIN =
   /(?:[.@/ ]|^)([a-z\d-]{4,40}) ?\.(?:com|co|net|org|de|fr|es|it|nl|be|ch|at|eu)(?![a-z])/;
@@ -55,12 +62,17 @@ function trimToName(cell: TextCell): TextCell {
   return sliceCell(cell, start, NAME_SUFFIX.exec(cell.text)?.index);
 }
 
-function isPossibleName({ foldedText }: TextCell): boolean {
-  const letterCount = keepLetters(foldedText).length + Number(foldedText.includes('&'));
+function isPossibleName({ text, foldedText, lineIndex }: TextCell): boolean {
+  if (lineIndex === 0 && INITIALS.test(text)) {
+    return true;
+  }
+  const letterCount =
+    keepLetters(foldedText.replace(HEADING_LABEL, '')).length + Number(foldedText.includes('&'));
   const characterCount = foldedText.replace(DECORATION, '').length;
   const isAddress =
     HOUSE_NUMBER.test(foldedText) || (STREET_WORD.test(foldedText) && DIGIT.test(foldedText));
-  const isBoilerplate = BOILERPLATE.test(foldedText) && !LEGAL_FORM.test(foldedText);
+  const isBoilerplate =
+    (BOILERPLATE.test(foldedText) || foldedText.includes(':')) && !LEGAL_FORM.test(foldedText);
   return (
     letterCount >= Math.max(MIN_LETTER_COUNT, characterCount / 2) &&
     characterCount <= MAX_NAME_LENGTH &&
@@ -118,7 +130,9 @@ function scoreWording({ foldedText }: TextCell, webDomains: readonly string[]): 
     (domain) => letters.startsWith(domain) || domain.startsWith(letters),
   );
   return (
-    (LEGAL_FORM.test(foldedText) ? SCORES.legalForm : 0) + (isWebDomain ? SCORES.webDomain : 0)
+    (LEGAL_FORM.test(foldedText) ? SCORES.legalForm : 0) +
+    (isWebDomain ? SCORES.webDomain : 0) +
+    (HEADING_LABEL.test(foldedText) ? SCORES.labelWord : 0)
   );
 }
 
@@ -133,14 +147,25 @@ function listWebDomains(rows: readonly TextRow[]): string[] {
     .filter((domain) => domain.length >= MIN_LETTER_COUNT);
 }
 
+/** Returns the rows above the first price, without the customer's address. */
+function listHeadingRows(rows: readonly TextRow[]): TextRow[] {
+  const headingRows = rows.slice(0, HEADING_ROW_COUNT);
+  const recipientIndex = headingRows.findIndex((row) => RECIPIENT_LABEL.test(row.foldedText));
+  if (recipientIndex >= 0) {
+    headingRows.splice(recipientIndex, ADDRESS_ROW_COUNT);
+  }
+  const firstPriceIndex = headingRows.findIndex(
+    (row) => findAmounts(row.cells, DECIMAL_AMOUNT).length > 0,
+  );
+  return firstPriceIndex > 0 ? headingRows.slice(0, firstPriceIndex) : headingRows;
+}
+
 /** Finds the shop, maker or company that heads a document, ignoring rows that match `anyLabel`. */
 export function findIssuerName(
   rows: readonly TextRow[],
   anyLabel?: RegExp,
 ): ExtractedDetail | undefined {
-  const headingCells = rows
-    .slice(0, HEADING_ROW_COUNT)
-    .filter((row) => findAmounts(row.cells.slice(1), DECIMAL_AMOUNT).length === 0)
+  const headingCells = listHeadingRows(rows)
     .filter((row) => !anyLabel?.test(row.cells[0]?.foldedText ?? ''))
     .flatMap((row) => row.cells.filter((cell) => !anyLabel?.test(cell.foldedText)))
     .map(trimToName);
@@ -153,7 +178,8 @@ export function findIssuerName(
       score:
         scoreWording(cell, webDomains) +
         scoreHeight(cell, medianHeight) +
-        index * SCORES.precedingName,
+        index * SCORES.precedingName +
+        headingCells.indexOf(cell) * SCORES.precedingCell,
     }))
     .sort((first, second) => second.score - first.score);
   if (!best) {
