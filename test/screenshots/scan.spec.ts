@@ -80,3 +80,22 @@ defineScreenshot('scan-unrecognised', { sample: 'empty', cameraDocument: 'note' 
   await takeScan(page);
   await page.getByText('New card').waitFor();
 });
+
+async function openBatchReview(page: Page) {
+  await openTab(page, 'Add');
+  await pressButton(page, 'Batch');
+  for (const photoCount of [1, 2, 3, 4, 5]) {
+    await pressButton(page, 'Take photo');
+    await page.getByText(`${photoCount} of 20`).waitFor();
+  }
+  await pressButton(page, 'Review');
+  await pressButton(page, 'One card per photo');
+  await page.getByText('Save 5 cards').waitFor();
+}
+
+defineScreenshot('scan-batch', { sample: 'empty', plan: 'plus' }, openBatchReview);
+
+defineScreenshot('scan-batch-card', { sample: 'empty', plan: 'plus' }, async (page) => {
+  await openBatchReview(page);
+  await pressButton(page, /^Scanned document/);
+});

@@ -8,6 +8,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDateContext, selectDefaultCurrency, selectToday } from '../app/appSlice';
 import { selectActiveCards } from '../cards/cardSelectors';
+import { selectDrafts } from '../drafts/draftsSlice';
 import { selectActiveReminders } from '../reminders/reminderSelectors';
 import { selectSettings } from '../settings/settings';
 import type { RootState } from '../store/types';
@@ -30,17 +31,22 @@ export const selectScanPlan = createSelector(
   [
     selectActiveCards,
     selectActiveReminders,
+    selectDrafts,
     selectToday,
     selectSettings,
     (_state: RootState, scan: Scan) => scan,
   ],
-  (cards, reminders, today, { defaultLeadDays }, { attachment, review }): ScanPlan => {
+  (cards, reminders, drafts, today, { defaultLeadDays }, { attachment, review }): ScanPlan => {
     // The review stays on screen after the save, while its reminder is set.
     const matchingCard = findMatchingCard(
       cards.filter(({ id }) => id !== attachment.cardId),
       review,
     );
     const updatedCard = review.shouldUpdateMatch ? matchingCard : undefined;
+    // The scan then goes into the stored draft, and a reminder needs a saved date.
+    if (drafts.some(({ id }) => id === updatedCard?.id)) {
+      return { matchingCard, updatedCard, reminderOffers: [] };
+    }
     // An existing reminder follows its date, so the date needs no other.
     const reminderOffers = listReminderOffers(review, updatedCard, {
       today,

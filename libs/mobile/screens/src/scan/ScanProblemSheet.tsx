@@ -2,7 +2,7 @@ import type { ScanProblem } from '@holdall/features';
 import { ActionButton, ModalSheet } from '@holdall/ui';
 import type { ReactElement } from 'react';
 
-const PROBLEM_TEXTS = {
+export const PROBLEM_TEXTS = {
   noText: {
     title: 'No text found',
     message: 'Lay the document flat in good light, and move close enough for it to fill the frame.',

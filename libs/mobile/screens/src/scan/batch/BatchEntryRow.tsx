@@ -24,6 +24,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentThumbnail } from '../../capture/AttachmentThumbnail';
 import { ScanTypeIcon } from '../review/ScanTypeIcon';
+import { PROBLEM_TEXTS } from '../ScanProblemSheet';
 import type { BatchEntry } from './useBatchScans';
 
 const THUMBNAIL_SIZE = { width: 48, height: 60 };
@@ -62,6 +63,10 @@ export function BatchEntryRow({
   }
 
   const keyDate = findPrimaryKeyDate({ fields: listReviewedFields(review) }, context.today);
+  const typeName =
+    scan.problem && !review.isTypeSetByUser
+      ? PROBLEM_TEXTS[scan.problem].title
+      : SCAN_TYPES[review.typeId].name;
   const checkbox = (
     <TouchTarget
       role="checkbox"
@@ -85,7 +90,7 @@ export function BatchEntryRow({
       <View style={styles.text}>
         {titleText}
         <AppText variant="caption" color="secondaryText">
-          {keyDate ? describeKeyDate(keyDate, context) : SCAN_TYPES[review.typeId].name}
+          {keyDate ? describeKeyDate(keyDate, context) : typeName}
         </AppText>
         <View style={styles.badges}>
           {review.items.some((item) => item.isIncluded && item.isLowConfidence) && (

@@ -1,5 +1,5 @@
 import { formatCount, type Attachment } from '@holdall/domain';
-import { selectScanPlan, useAppStore } from '@holdall/features';
+import { selectScanPlan, useAppStore, type SaveScanResult } from '@holdall/features';
 import { ConfirmationSheet, ScreenHeader, ScreenLayout, useShowSnackbar } from '@holdall/ui';
 import {
   StackActions,
@@ -15,6 +15,12 @@ import { useBackInterception } from '../useBackInterception';
 import { useSaveScan } from '../useSaveScan';
 import { BatchEntryList } from './BatchEntryList';
 import { useBatchScans } from './useBatchScans';
+
+function describeResults(results: SaveScanResult[]): string {
+  const draftCount = results.filter((result) => result === 'addedToDraft').length;
+  const summary = `${formatCount(results.length - draftCount, 'card')} saved`;
+  return draftCount === 0 ? summary : `${summary}, ${draftCount} added to your unsaved changes`;
+}
 
 /** Batch capture's one card per image. Each attachment belongs to a draft of its own. */
 export function BatchScanReviewScreen({
@@ -41,17 +47,19 @@ export function BatchScanReviewScreen({
       setSaveFailure(undefined);
       // The plans that the user reviewed: no scan updates a card that this loop adds.
       const reviewedState = store.getState();
+      const results: SaveScanResult[] = [];
       for (const [index, { scan, status }] of entries.entries()) {
         if (status === 'included') {
           const { result } = await saveReviewedScan(scan, selectScanPlan(reviewedState, scan));
           if (result === 'cardLimitReached') {
             return;
           }
+          results.push(result);
           updateEntry(index, { status: 'saved' });
         }
       }
       exitScreen(StackActions.popToTop());
-      showSnackbar({ message: `${formatCount(includedCount, 'card')} saved` });
+      showSnackbar({ message: describeResults(results) });
     },
   );
 

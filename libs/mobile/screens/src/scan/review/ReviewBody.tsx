@@ -10,7 +10,7 @@ import { ScanTypeHeading } from './ScanTypeHeading';
 import { SourceImage } from './SourceImage';
 import { TitleItem } from './TitleItem';
 
-const IMAGE_HEIGHT = 184;
+const IMAGE_HEIGHT = 160;
 
 /** The scrolling part of a review, for one scan or for one card of a batch. */
 export function ReviewBody({
@@ -50,14 +50,15 @@ export function ReviewBody({
             onChange={(shouldUpdateMatch) => updateReview({ shouldUpdateMatch })}
           />
         )}
-        <ReviewItemList scan={scan} updatedCard={updatedCard} onChange={updateReview} />
+        <ReviewItemList scan={scan} updatedCard={updatedCard} onChange={updateReview}>
+          <ReminderOffers
+            offers={reminderOffers}
+            onChange={(fieldKey, isOn) =>
+              updateReview({ reminderChoices: { ...review.reminderChoices, [fieldKey]: isOn } })
+            }
+          />
+        </ReviewItemList>
       </View>
-      <ReminderOffers
-        offers={reminderOffers}
-        onChange={(fieldKey, isOn) =>
-          updateReview({ reminderChoices: { ...review.reminderChoices, [fieldKey]: isOn } })
-        }
-      />
       {!updatedCard && (
         <TitleItem review={review} onChange={(customTitle) => updateReview({ customTitle })} />
       )}

@@ -3,20 +3,22 @@ import {
   AlertBanner,
   AppIcon,
   AppText,
+  createThemedStyles,
   ScreenFooter,
   SPACING,
   type ActionButtonProps,
 } from '@holdall/ui';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 export function ReviewFooter({
   saveFailure,
   ...buttonProps
 }: ActionButtonProps & { saveFailure?: string }): ReactElement {
+  const styles = useStyles();
   return (
-    <ScreenFooter>
+    <ScreenFooter style={styles.footer}>
       {saveFailure === undefined ? (
         <View style={styles.privacyNote}>
           <AppIcon icon={Lock} size={13} color="sensitiveText" />
@@ -32,11 +34,12 @@ export function ReviewFooter({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: { borderTopWidth: 1, borderColor: colors.divider },
   privacyNote: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
   },
-});
+}));

@@ -10,7 +10,7 @@ import {
 import type { Scan } from '@holdall/features';
 import { ActionButton, AlertBanner, ChipGroup, ListGroup, SPACING } from '@holdall/ui';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReviewItemRow } from './ReviewItemRow';
 import { ValueFormSheet } from './ValueFormSheet';
@@ -18,6 +18,8 @@ import { ValueFormSheet } from './ValueFormSheet';
 interface ReviewItemListProps {
   scan: Scan;
   updatedCard: CardSummary | undefined;
+  /** Shown between the values and the buttons. */
+  children: ReactNode;
   onChange: (review: ScanReview) => void;
 }
 
@@ -25,6 +27,7 @@ interface ReviewItemListProps {
 export function ReviewItemList({
   scan: { review, pages },
   updatedCard,
+  children,
   onChange,
 }: ReviewItemListProps): ReactElement {
   const [editedItem, setEditedItem] = useState<ReviewItem>();
@@ -48,6 +51,7 @@ export function ReviewItemList({
           ))}
         </ListGroup>
       )}
+      {children}
       {emptyItems.length > 0 && (
         <ChipGroup>
           {emptyItems.map((item) => (
