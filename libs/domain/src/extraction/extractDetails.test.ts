@@ -68,7 +68,7 @@ const documentLines = fc.oneof(
   fc.array(fc.record({ text, frame: fc.constant(null) })),
   fc.tuple(...PASSPORT_ZONE.map(mutateLine)),
   fc.tuple(
-    ...['IDFRALINDQVIST<<<<<<<<<<<<<<<<751001', '1906751004211LEO<<<<<<<<<<<1706147M6'].map(
+    ...['IDFRALINDQVIST<<<<<<<<<<<<<<<<751001', '1906751004214LEO<<<<<<<<<<<1706147M6'].map(
       mutateLine,
     ),
   ),

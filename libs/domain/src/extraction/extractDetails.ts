@@ -12,7 +12,7 @@ import { readProductLabel } from './kinds/productLabel';
 import { readReceipt } from './kinds/receipt';
 import { parseDocument } from './parseDocument';
 
-export type KnownDocumentKind = Exclude<DocumentKind, 'unknown'>;
+type KnownDocumentKind = Exclude<DocumentKind, 'unknown'>;
 
 const READERS = {
   identity: readIdentity,

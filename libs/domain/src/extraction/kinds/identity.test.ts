@@ -49,10 +49,16 @@ describe('machine-readable zone', () => {
   it('is read from a French ID card of the layout before 2021', () => {
     const values = extractValues([
       'IDFRALINDQVIST<<<<<<<<<<<<<<<<751001',
-      '1906751004211LEO<<<<<<<<<<<1706147M6',
+      '1906751004214LEO<<<<<<<<<<<1706147M6',
     ]);
 
     expect(values).toMatchObject({ documentNumber: '190675100421', givenNames: 'LEO' });
+  });
+
+  it('excludes other text on the same row', () => {
+    expect(extractValues([`Page 2|${NAME_LINE.slice(0, 30)}`, DATA_LINE])).toMatchObject({
+      familyName: 'LINDQVIST',
+    });
   });
 
   it('is read despite spaces, guillemets and missing fillers', () => {
@@ -100,6 +106,12 @@ describe('machine-readable zone', () => {
     const { details } = extractFromRows([NAME_LINE, DATA_LINE.replace('X5530218C', 'X55302L8C')]);
 
     expect(details.documentNumber?.confidence).toBe('low');
+  });
+
+  it('gains no letter among its digits when the check digit itself is misread', () => {
+    const { details } = extractFromRows([NAME_LINE, DATA_LINE.replace('X5530218C7', '9553021840')]);
+
+    expect(details.documentNumber).toMatchObject({ value: '955302184', confidence: 'low' });
   });
 
   it('gives every value of a clean zone high confidence', () => {

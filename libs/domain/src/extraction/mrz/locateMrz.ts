@@ -29,10 +29,14 @@ const NAMES = /^.*?<<.*?(?=<<|$)/;
 const FRENCH_ID_HEADER = /^IDFRA[A-Z<]{25}[A-Z0-9<]{6}$/;
 /** Characters that recognisers return for the filler: "‹". */
 const FILLER_LOOKALIKE = /[‹〈([{£¢]/g;
+/** Other text on the same row, up to its last word with a small letter: "Signed by ". */
+const LEADING_PROSE = /^[^<«]{0,60}[a-z][^ <«]{0,10} /;
 const NON_MRZ_CHARACTER = /[^A-Z0-9<]/g;
 
 export function normalizeMrzText(row: TextRow): string {
+  const text = row.cells.map((cell) => cell.text).join(' ');
   return row.foldedText
+    .slice(LEADING_PROSE.exec(text)?.[0].length)
     .toUpperCase()
     .replaceAll('«', '<<')
     .replace(FILLER_LOOKALIKE, '<')

@@ -15,7 +15,8 @@ const LETTER = /[A-Z]/;
 /** A number that overflows into the optional data, with its check digit: "123456789<0152". */
 const LONG_NUMBER = /^[A-Z0-9]{9}<[A-Z0-9]+/;
 
-function listSubstitutions(character: string): Reading[] {
+function listSubstitutions(text: string, index: number): Reading[] {
+  const character = text.charAt(index);
   const digit = DIGIT_BY_LETTER[character];
   const letter = LETTER_BY_DIGIT[character];
   const readings = [{ text: character, cost: 0 }];
@@ -25,7 +26,9 @@ function listSubstitutions(character: string): Reading[] {
       cost: character === 'O' ? COSTS.letterOToZero : COSTS.letterToDigit,
     });
   }
-  if (letter && letter !== 'O') {
+  // Among digits, a letter would only hide an error elsewhere in the number.
+  const canBeLetter = index === 0 || LETTER.test(text.slice(index - 1, index + 2));
+  if (letter && letter !== 'O' && canBeLetter) {
     readings.push({ text: letter, cost: COSTS.digitToLetter });
   }
   return readings;
@@ -44,10 +47,10 @@ function appendCharacter(prefix: Reading, character: Reading): Reading {
 /** A beam search over the confusable characters of `text`, likeliest reading first. */
 function listReadings(text: string): string[] {
   let readings: Reading[] = [{ text: '', cost: 0 }];
-  for (const character of text) {
+  for (let index = 0; index < text.length; index += 1) {
     readings = readings
       .flatMap((prefix) =>
-        listSubstitutions(character).map((substitution) => appendCharacter(prefix, substitution)),
+        listSubstitutions(text, index).map((substitution) => appendCharacter(prefix, substitution)),
       )
       .sort((first, second) => first.cost - second.cost)
       .slice(0, MAX_READING_COUNT);

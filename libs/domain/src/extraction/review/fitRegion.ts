@@ -25,7 +25,8 @@ export function fitRegion(
   const top = Math.min(...regions.map((region) => region.top)) - margin;
   const right = Math.max(...regions.map((region) => region.left + region.width)) + margin;
   const bottom = Math.max(...regions.map((region) => region.top + region.height)) + margin;
-  const scale = Math.min(viewport.width / (right - left), viewport.height / (bottom - top));
+  const regionWidth = Math.min(right - left, imageSize.width);
+  const scale = Math.min(viewport.width / regionWidth, viewport.height / (bottom - top));
   const width = imageSize.width * scale;
   const height = imageSize.height * scale;
   return {

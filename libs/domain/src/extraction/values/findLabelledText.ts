@@ -2,7 +2,7 @@ import { createDetail, type ExtractedDetail } from '../extraction';
 import type { TextCell, TextRow } from '../layout/groupRows';
 import { listLabelledCells, sliceCell } from '../layout/labelledCells';
 
-export interface LabelPatterns {
+interface LabelPatterns {
   label: RegExp;
   /** Every label of the document kind. A value ends where the next label starts. */
   anyLabel: RegExp;
