@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildLockedPdfFile } from '../../dev/fakes/capture/sampleFiles';
 import { enterText, openTab, pressButton, setOutcome } from '../e2e/preview';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -74,6 +75,22 @@ defineReviewScreenshot('scan-match', 'policy', async (page) => {
 defineScreenshot('scan-no-text', { sample: 'empty', cameraDocument: 'blank' }, async (page) => {
   await takeScan(page);
   await page.getByText('No text found').waitFor();
+});
+
+defineScreenshot('scan-failed', { sample: 'empty', textRecognition: 'failed' }, async (page) => {
+  await takeScan(page);
+  await page.getByText('Couldn’t read the text').waitFor();
+});
+
+defineScreenshot('scan-locked-pdf', { sample: 'empty', camera: 'denied' }, async (page) => {
+  const { name, mimeType, bytes } = buildLockedPdfFile();
+  page.once('filechooser', (chooser) =>
+    chooser.setFiles({ name, mimeType, buffer: Buffer.from(bytes) }),
+  );
+  await openScanCamera(page);
+  await pressButton(page, 'Import instead');
+  await pressButton(page, 'Files');
+  await page.getByText('This PDF is locked').waitFor();
 });
 
 defineScreenshot('scan-unrecognised', { sample: 'empty', cameraDocument: 'note' }, async (page) => {

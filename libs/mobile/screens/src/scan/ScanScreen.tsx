@@ -1,6 +1,5 @@
 import { createUnrecognizedDraft } from '@holdall/domain';
 import { discardScanFiles, useAppDispatch, type Scan } from '@holdall/features';
-import { useShowSnackbar } from '@holdall/ui';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ScanCamera } from './ScanCamera';
@@ -11,7 +10,6 @@ import { SingleScanReview } from './SingleScanReview';
 export function ScanScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const showSnackbar = useShowSnackbar();
   const [scan, setScan] = useState<Scan>();
 
   function openEditor({ attachment, lines }: Scan): void {
@@ -24,7 +22,6 @@ export function ScanScreen(): ReactElement {
   function showScan(nextScan: Scan): void {
     if (nextScan.problem === undefined && nextScan.review.typeId === 'detail') {
       openEditor(nextScan);
-      showSnackbar({ message: 'No details were recognised. The text is in Notes.' });
     } else {
       setScan(nextScan);
     }

@@ -1,6 +1,8 @@
+import type { ReminderOffer } from '@holdall/domain';
 import {
   saveScan,
-  useAppDispatch,
+  selectCanAddReminders,
+  useAppStore,
   type SaveScanResult,
   type Scan,
   type ScanPlan,
@@ -15,9 +17,19 @@ type SaveReviewedScan = (
 
 /** Returns a function that saves a scan and its reminders, opening Upgrade at either limit. */
 export function useSaveScan(): SaveReviewedScan {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const requestUpgrade = useUpgradeRequest();
   const addReminder = useAddKeyDateReminder();
+
+  /** Stops at a declined Upgrade, so that a second offer does not open it again. */
+  async function addAcceptedReminders(cardId: string, offers: ReminderOffer[]): Promise<void> {
+    for (const { fieldKey, leadDays } of offers.filter((offer) => offer.isAccepted)) {
+      if (!selectCanAddReminders(getState(), 1) && !(await requestUpgrade('reminders'))) {
+        return;
+      }
+      await addReminder({ cardId, fieldKey, leadDays });
+    }
+  }
 
   return async (scan, { updatedCard, reminderOffers }) => {
     const cardId = updatedCard?.id ?? scan.attachment.cardId;
@@ -26,9 +38,7 @@ export function useSaveScan(): SaveReviewedScan {
       result = await dispatch(saveScan(scan, updatedCard?.id));
     }
     if (result === 'saved') {
-      for (const { fieldKey, leadDays } of reminderOffers.filter((offer) => offer.isAccepted)) {
-        await addReminder({ cardId, fieldKey, leadDays });
-      }
+      await addAcceptedReminders(cardId, reminderOffers);
     }
     return { result, cardId };
   };
