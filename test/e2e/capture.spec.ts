@@ -81,3 +81,28 @@ test('a horizontal scroll pages the viewer', async ({ page }) => {
 
   await expect(page.getByText('2 of 2')).toBeVisible();
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a pinch zooms the viewer', async ({ page }) => {
+    const viewport = await openPassportViewer(page);
+    const [x, y] = await getCenter(viewport);
+    const devTools = await page.context().newCDPSession(page);
+
+    for (let distance = 20; distance <= 180; distance += 10) {
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: distance === 20 ? 'touchStart' : 'touchMove',
+        touchPoints: [
+          { x, y: y - distance },
+          { x, y: y + distance },
+        ],
+      });
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect
+      .poll(async () => (await viewport.locator('img').boundingBox())?.width)
+      .toBeGreaterThan(780);
+  });
+});
