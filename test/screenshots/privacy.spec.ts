@@ -87,7 +87,7 @@ defineScreenshot('settings-delete-failed', {}, async (page) => {
 defineScreenshot('settings-deleted', {}, async (page) => {
   await openSetting(page, /^Delete all data/);
   await pressButton(page, 'Delete everything');
-  await page.getByText('All data deleted').waitFor();
+  await page.getByText('Restore my vault').waitFor();
 });
 
 defineScreenshot('lock', {}, async (page) => {

@@ -43,13 +43,13 @@ function eraseKeyValueStore(keyValueStore: KeyValueStore): void {
 }
 
 /** Returns the app to its first launch, and keeps the purchase. After a failure it can run again. */
-export function deleteAllData(): AppThunk<'deleted' | 'cancelled'> {
+export function deleteAllData(): AppThunk {
   return async (dispatch, getState, { keyValueStore, runExclusively }) => {
     if (
       selectIsAppLockEnabled(getState()) &&
       !(await dispatch(authenticateOwner('Delete all data')))
     ) {
-      return 'cancelled';
+      return;
     }
     try {
       await runExclusively(eraseDatabase);
@@ -60,6 +60,5 @@ export function deleteAllData(): AppThunk<'deleted' | 'cancelled'> {
       // A step can fail after the rows are gone, and the store must not keep showing them.
       await dispatch(loadVault());
     }
-    return 'deleted';
   };
 }

@@ -1,18 +1,11 @@
 import { deleteAllData, useAppDispatch } from '@holdall/features';
-import {
-  AlertBanner,
-  CategoryIcon,
-  ConfirmationSheet,
-  ListItem,
-  useShowSnackbar,
-} from '@holdall/ui';
+import { AlertBanner, CategoryIcon, ConfirmationSheet, ListItem } from '@holdall/ui';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../common/useAsyncAction';
 
 function DeleteAllDataSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const showSnackbar = useShowSnackbar();
   const [failureMessage, setFailureMessage] = useState<string>();
   const [deleteData, isDeleting] = useAsyncAction(
     {
@@ -22,10 +15,8 @@ function DeleteAllDataSheet({ onClose }: { onClose: () => void }): ReactElement 
     },
     async () => {
       setFailureMessage(undefined);
-      if ((await dispatch(deleteAllData())) === 'deleted') {
-        onClose();
-        showSnackbar({ message: 'All data deleted' });
-      }
+      // On success, onboarding replaces this screen.
+      await dispatch(deleteAllData());
     },
   );
   return (

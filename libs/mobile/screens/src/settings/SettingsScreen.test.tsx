@@ -121,6 +121,15 @@ describe('delete all data', () => {
     expect(selectActiveCards(store.getState())).toEqual([]);
   });
 
+  it('returns to onboarding', async () => {
+    await openSettings();
+    await pressButton('Delete all data');
+
+    await pressButton('Delete everything');
+
+    expect(screen.getByRole('button', { name: 'Restore my vault' })).toBeOnTheScreen();
+  });
+
   it('says when the deletion fails', async () => {
     const { fakes } = await openSettings();
     await pressButton('Delete all data');
