@@ -6,6 +6,7 @@ import {
   isActiveReminder,
   toCardSummary,
   type Reminder,
+  type ReminderRule,
   type Renewal,
 } from '@holdall/domain';
 import { upsertCards } from '../cards/cardsSlice';
@@ -28,11 +29,12 @@ function restartDoneReminders(cardReminders: Reminder[], renewal: Renewal, now: 
 
 /**
  * Moves a key date and its reminders to the next term. Reminders that were marked done for the old
- * date start again, as far as the plan allows.
+ * date start again. Returns the rules of those that the plan's limit blocked.
  */
-export function renewCard(cardId: string, renewal: Renewal): AppThunk {
+export function renewCard(cardId: string, renewal: Renewal): AppThunk<ReminderRule[]> {
   return async (dispatch, getState, { clock, runTransaction }) => {
     const now = clock.getNow();
+    const blockedRules: ReminderRule[] = [];
     const saved = await runTransaction(async (repositories) => {
       const { cardRepository, reminderRepository } = repositories;
       const previousCard = await cardRepository.findCard(cardId);
@@ -57,11 +59,14 @@ export function renewCard(cardId: string, renewal: Renewal): AppThunk {
       ).entries()) {
         if (selectCanAddReminders(getState(), index + 1)) {
           await reminderRepository.upsertReminder(reminder);
+        } else {
+          blockedRules.push(getReminderRule(reminder));
         }
       }
       return { card, reminders: await reminderRepository.listCardReminders(cardId) };
     });
     dispatch(upsertCards([toCardSummary(saved.card)]));
     dispatch(setCardReminders({ cardId, reminders: saved.reminders }));
+    return blockedRules;
   };
 }

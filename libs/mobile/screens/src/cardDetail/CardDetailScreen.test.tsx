@@ -88,6 +88,21 @@ describe('Renew', () => {
     expect(listPendingFireTimes(device)).toEqual([getMorningInstant('2037-01-15')]);
   });
 
+  it('opens Upgrade at the limit and restarts a done reminder after the purchase', async () => {
+    const card = buildPassport();
+    const otherCard = buildPassport(undefined, { title: 'Visa' });
+    const device = await openPassport(
+      [card, otherCard],
+      [{ ...buildReminder(card), state: 'done' }, ...buildReminders(otherCard, 3)],
+    );
+
+    await pressButton('Renew');
+    await pressButton('Save renewal');
+    await completeUpgrade();
+
+    expect(listPendingFireTimes(device)).toContain(getMorningInstant('2037-01-15'));
+  });
+
   it('shows the earlier date and number in the history', async () => {
     await openPassport([buildPassport()]);
 

@@ -1,6 +1,5 @@
 import {
   buildRenewalFormSchema,
-  describeSavedReminder,
   findDateField,
   findRenewableNumberField,
   formatCalendarDate,
@@ -11,15 +10,8 @@ import {
   type Field,
   type RenewalFormValues,
 } from '@holdall/domain';
-import {
-  renewCard,
-  selectDateContext,
-  selectFieldReminders,
-  selectLocale,
-  useAppSelector,
-  useAppStore,
-} from '@holdall/features';
-import { FormControl, ListGroup, StatusBadge, useShowSnackbar } from '@holdall/ui';
+import { selectDateContext, selectLocale, useAppSelector } from '@holdall/features';
+import { FormControl, ListGroup, StatusBadge } from '@holdall/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
@@ -31,6 +23,7 @@ import { ControlledDateInput, ControlledTextInput } from './ControlledInputs';
 import { DateFieldOptions } from './DateFieldOptions';
 import { FormScreen } from './FormScreen';
 import { FormSummary } from './FormSummary';
+import { useSaveRenewal } from './useSaveRenewal';
 import { validateForm } from './validateForm';
 
 function suggestDateText(
@@ -75,9 +68,8 @@ function NumberInput({ field }: { field: Field }): ReactElement {
 }
 
 function RenewalForm({ card, fieldKey }: { card: CardSummary; fieldKey: string }): ReactElement {
-  const { dispatch, getState } = useAppStore();
   const dateContext = useAppSelector(selectDateContext);
-  const showSnackbar = useShowSnackbar();
+  const saveRenewal = useSaveRenewal(card.id);
   const resolver = useMemo(
     () => zodResolver(buildRenewalFormSchema(card, dateContext.locale)),
     [card, dateContext],
@@ -101,16 +93,10 @@ function RenewalForm({ card, fieldKey }: { card: CardSummary; fieldKey: string }
 
   async function submitForm(): Promise<boolean> {
     const renewal = await validateForm(form);
-    if (!renewal) {
-      return false;
+    if (renewal) {
+      await saveRenewal(renewal);
     }
-    await dispatch(renewCard(card.id, renewal));
-    const [reminder] = selectFieldReminders(getState(), card.id, renewal.fieldKey);
-    const reminderText = reminder
-      ? describeSavedReminder(reminder, dateContext)
-      : 'The new date has no reminder yet.';
-    showSnackbar({ message: `Renewed. ${reminderText}` });
-    return true;
+    return renewal !== undefined;
   }
 
   return (
