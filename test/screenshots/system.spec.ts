@@ -47,7 +47,7 @@ defineScreenshot('shortcut-card-limit', { sample: 'empty' }, async (page) => {
       window.fakes.launchActionQueue.sendShortcut('detail', parameters);
     }
   });
-  await page.getByText('waiting as a draft').waitFor();
+  await page.getByText('a draft in your Vault').waitFor();
 });
 
 defineScreenshot('shortcut-failed', {}, async (page) => {
@@ -60,4 +60,18 @@ defineScreenshot('shortcut-failed', {}, async (page) => {
 defineScreenshot('link-deleted-card', {}, async (page) => {
   await sendLink(page, 'holdall://card/7b0d6f0e-52a1-4c36-9a55-0f4f1d1c2b3a');
   await page.getByText('This card was deleted').waitFor();
+});
+
+defineScreenshot('shortcut-detail-saved', {}, async (page) => {
+  await page.evaluate(() =>
+    window.fakes.launchActionQueue.sendShortcut('detail', { title: 'Shoe size', detail: 'UK 9' }),
+  );
+  await page.getByText('Saved “Shoe size”').waitFor();
+});
+
+defineScreenshot('system-search-setting', {}, async (page) => {
+  await openTab(page, 'Settings');
+  await page
+    .getByRole('switch', { name: 'Show in phone search' })
+    .evaluate((element) => element.scrollIntoView());
 });

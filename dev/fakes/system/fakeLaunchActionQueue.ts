@@ -57,15 +57,17 @@ export function createFakeLaunchActionQueue(context: FakeContext): FakeLaunchAct
     },
     async sendFiles(sentFiles) {
       const id = createId();
-      const copiedFiles = sentFiles.slice(0, MAX_FILE_COUNT);
+      if (sentFiles.length > MAX_FILE_COUNT) {
+        return addAction(id, { type: 'tooManyFiles', maxFileCount: MAX_FILE_COUNT });
+      }
       await fileSystem.createDirectory(getDirectoryPath(id));
-      for (const [index, { bytes }] of copiedFiles.entries()) {
+      for (const [index, { bytes }] of sentFiles.entries()) {
         if (bytes) {
           await fileSystem.writeBytes(`${getDirectoryPath(id)}/${index}`, bytes);
         }
       }
-      const files = copiedFiles.map(({ name, mimeType }) => ({ name, mimeType }));
-      addAction(id, { type: 'files', files, skippedFileCount: sentFiles.length - files.length });
+      const files = sentFiles.map(({ name, mimeType }) => ({ name, mimeType }));
+      addAction(id, { type: 'files', files });
     },
   };
 }

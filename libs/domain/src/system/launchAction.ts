@@ -13,8 +13,8 @@ export const launchActionSchema = z.discriminatedUnion('type', [
     queuedAt: queuedAtSchema,
     /** In the action's directory, each file is named by its index. */
     files: z.array(z.object({ name: z.string(), mimeType: z.string() })),
-    skippedFileCount: z.number(),
   }),
+  z.object({ type: z.literal('tooManyFiles'), queuedAt: queuedAtSchema, maxFileCount: z.number() }),
 ]);
 
 export type LaunchAction = z.infer<typeof launchActionSchema>;

@@ -15,10 +15,10 @@ import { saveCard } from '../cards/saveCard';
 import { selectDraftById } from '../drafts/draftsSlice';
 import { storeDraft } from '../drafts/draftThunks';
 import type { AppThunk } from '../store/types';
-import type { LaunchResult } from './systemSlice';
+import { addLaunchResult, type LaunchResult } from './systemSlice';
 
 type FilesAction = Extract<LaunchAction, { type: 'files' }>;
-type UrlAction = Exclude<LaunchAction, FilesAction>;
+type UrlAction = Extract<LaunchAction, { url: string }>;
 
 /** Stores `draft` for the user to finish when it cannot become a card. */
 function saveShortcutDraft(draft: CardDraft): AppThunk<LaunchResult> {
@@ -33,6 +33,16 @@ function saveShortcutDraft(draft: CardDraft): AppThunk<LaunchResult> {
       return { type: 'cardLimitReached', draft };
     }
     return { type: 'cardSaved', draft: validation.data };
+  };
+}
+
+/** Completes a shortcut that the card limit blocked, unless its draft was saved or discarded. */
+export function retryShortcutDraft(cardId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const draft = selectDraftById(getState(), cardId);
+    if (draft) {
+      dispatch(addLaunchResult(await dispatch(saveShortcutDraft(draft))));
+    }
   };
 }
 
@@ -71,7 +81,7 @@ function handleFiles(directoryPath: string, action: FilesAction): AppThunk<Launc
       }
       files.push({ ...file, path });
     }
-    return { type: 'files', files, skippedFileCount: action.skippedFileCount };
+    return { type: 'files', files };
   };
 }
 
@@ -80,5 +90,12 @@ export function handleLaunchAction(
   { id, directoryPath }: QueuedLaunchAction,
   action: LaunchAction,
 ): AppThunk<LaunchResult | undefined> {
-  return action.type === 'files' ? handleFiles(directoryPath, action) : handleUrl(id, action);
+  switch (action.type) {
+    case 'files':
+      return handleFiles(directoryPath, action);
+    case 'tooManyFiles':
+      return async () => action;
+    default:
+      return handleUrl(id, action);
+  }
 }

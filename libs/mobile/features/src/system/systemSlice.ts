@@ -7,7 +7,8 @@ export type LaunchResult =
   | { type: 'tab'; tabName: TabName }
   | { type: 'card'; cardId: string }
   | { type: 'editor'; draft: CardDraft }
-  | { type: 'files'; files: IncomingFile[]; skippedFileCount: number }
+  | { type: 'files'; files: IncomingFile[] }
+  | { type: 'tooManyFiles'; maxFileCount: number }
   | { type: 'cardSaved'; draft: CardDraft }
   | { type: 'cardLimitReached'; draft: CardDraft }
   | { type: 'cardIncomplete'; draft: CardDraft }

@@ -1,10 +1,4 @@
-import {
-  formatCount,
-  isFilledKeyDate,
-  PLAN_LIMITS,
-  type CardDraft,
-  type IncomingFile,
-} from '@holdall/domain';
+import { isFilledKeyDate, type CardDraft } from '@holdall/domain';
 import {
   removeNextLaunchResult,
   selectNextLaunchResult,
@@ -16,9 +10,9 @@ import { useShowSnackbar } from '@holdall/ui';
 import { useEffect, useEffectEvent } from 'react';
 import { useStartCardFromFiles } from '../capture/useStartCardFromFiles';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useCardLimitNotice } from './useCardLimitNotice';
 
 const RESULT_MESSAGES: Partial<Record<LaunchResult['type'], string>> = {
-  cardLimitReached: `You’ve used all ${PLAN_LIMITS.cards.free} free cards, so your new one is waiting as a draft.`,
   cardIncomplete: 'Holdall didn’t catch all of that. Check the card, then save it.',
   unknownLink: 'Holdall can’t open that link.',
   failed: 'Couldn’t add that yet. Holdall will try again the next time you open it.',
@@ -29,6 +23,7 @@ export function useLaunchActionNavigation(): void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showSnackbar = useShowSnackbar();
+  const showCardLimitNotice = useCardLimitNotice();
   const startCardFromFiles = useStartCardFromFiles();
   const nextResult = useAppSelector(selectNextLaunchResult);
 
@@ -45,21 +40,12 @@ export function useLaunchActionNavigation(): void {
     });
   }
 
-  function showFiles(files: IncomingFile[], skippedFileCount: number): void {
-    startCardFromFiles(files);
-    if (skippedFileCount > 0) {
-      showSnackbar({
-        message: `Holdall takes ${files.length} files at a time, so it left out ${formatCount(skippedFileCount, 'file')}.`,
-      });
-    }
-  }
-
   const showResult = useEffectEvent((result: LaunchResult) => {
     switch (result.type) {
       case 'tab':
         return navigation.navigate('Tabs', { screen: result.tabName }, { pop: true });
       case 'cardLimitReached':
-        return navigation.navigate('Tabs', { screen: 'Vault' }, { pop: true });
+        return showCardLimitNotice(result.draft.id);
       case 'card':
         return navigation.navigate('CardDetail', { cardId: result.cardId });
       case 'editor':
@@ -67,7 +53,11 @@ export function useLaunchActionNavigation(): void {
         // navigate would replace the draft of an editor that is already open.
         return navigation.push('CardEditor', { draft: result.draft });
       case 'files':
-        return showFiles(result.files, result.skippedFileCount);
+        return startCardFromFiles(result.files);
+      case 'tooManyFiles':
+        return showSnackbar({
+          message: `Nothing was added. Send at most ${result.maxFileCount} files at a time.`,
+        });
       case 'cardSaved':
         return showSavedCard(result.draft);
     }
