@@ -1,4 +1,9 @@
-import { flushPromises, launchStore, relaunchStore } from '../../../../../test/testDevice';
+import {
+  flushPromises,
+  launchStore,
+  relaunchStore,
+  type TestStore,
+} from '../../../../../test/testDevice';
 import { selectPlan } from './entitlementSlice';
 import { buyPlus, refreshEntitlement, restorePurchase, selectIsPurchasePending } from './purchases';
 
@@ -6,6 +11,18 @@ async function launchWithPendingPurchase() {
   const app = await launchStore({ outcomes: { purchase: 'pending' } });
   await app.store.dispatch(buyPlus());
   return app;
+}
+
+/** Buys Plus during a query, which then answers with the ownership from before the purchase. */
+async function buyDuringQuery({ store, fakes }: TestStore) {
+  let resolveQuery;
+  jest
+    .spyOn(fakes.billing, 'isPlus')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveQuery = resolve)));
+  const refresh = store.dispatch(refreshEntitlement());
+  await store.dispatch(buyPlus());
+  resolveQuery({ status: 'notOwned' });
+  await refresh;
 }
 
 describe('buyPlus', () => {
@@ -56,18 +73,11 @@ describe('buyPlus', () => {
   });
 
   it('is not undone by a late answer to an earlier query', async () => {
-    const { store, fakes } = await launchStore();
-    let resolveQuery;
-    jest
-      .spyOn(fakes.billing, 'isPlus')
-      .mockReturnValueOnce(new Promise((resolve) => (resolveQuery = resolve)));
-    const refresh = store.dispatch(refreshEntitlement());
-    await store.dispatch(buyPlus());
+    const app = await launchStore();
 
-    resolveQuery({ status: 'notOwned' });
-    await refresh;
+    await buyDuringQuery(app);
 
-    expect(selectPlan(store.getState())).toBe('plus');
+    expect(selectPlan(app.store.getState())).toBe('plus');
   });
 });
 
@@ -79,6 +89,14 @@ describe('a pending purchase', () => {
     const { store } = await relaunchStore(app);
 
     expect(selectIsPurchasePending(store.getState())).toBe(true);
+  });
+
+  it('stays pending after a late answer to an earlier query', async () => {
+    const app = await launchStore({ outcomes: { purchase: 'pending' } });
+
+    await buyDuringQuery(app);
+
+    expect(selectIsPurchasePending(app.store.getState())).toBe(true);
   });
 
   it('completes at the launch after its approval', async () => {

@@ -50,10 +50,13 @@ export function restorePurchase(): AppThunk<PurchaseStatus> {
 /** Asks the store without a prompt, which completes a pending purchase and detects a refund. */
 export function refreshEntitlement(): AppThunk {
   return async (dispatch, getState, { billing }) => {
-    const initialTransactionId = selectEntitlement(getState()).transactionId;
+    const initialEntitlement = selectEntitlement(getState());
     const ownership = await billing.isPlus();
+    const { transactionId, pendingAt } = selectEntitlement(getState());
     // On Android, closing the purchase sheet starts a query whose answer can predate the purchase.
-    const isStale = selectEntitlement(getState()).transactionId !== initialTransactionId;
+    const isStale =
+      transactionId !== initialEntitlement.transactionId ||
+      pendingAt !== initialEntitlement.pendingAt;
     if (ownership.status === 'owned' || !isStale) {
       dispatch(recordOwnership(ownership));
     }
