@@ -124,6 +124,12 @@ describe('listOtherIncompleteCards', () => {
     expect(listTitles(cards)).toEqual(['Leo’s passport']);
   });
 
+  it('lists the last added card first', () => {
+    const cards = [buildTemplateCard('receipt'), buildTemplateCard('pet')];
+
+    expect(listTitles(cards)).toEqual(['Pet', 'Receipt']);
+  });
+
   it('omits the card that counts for its item', () => {
     expect(listTitles([buildTemplateCard('passport')])).toEqual([]);
   });

@@ -1,7 +1,6 @@
 import type { CardSummary } from '../cards/card';
 import type { FieldDefinition } from '../cards/fields';
 import type { Plan } from '../limits/limits';
-import { compareStrings } from '../text/compareStrings';
 import { listMissingCardFields, listMissingItemFields } from './missingFields';
 import { isPackLocked, type Pack, type PackItem } from './pack';
 import { PACKS } from './packCatalog';
@@ -109,7 +108,7 @@ export function computeCompleteness(allPacks: readonly PackProgress[]): Complete
   return { ...sumKeyTotals(packs.flatMap((pack) => pack.items)), packs };
 }
 
-/** Returns the cards with an empty required field that count for no item, latest update first. */
+/** Returns the cards with an empty required field that count for no item, last added first. */
 export function listOtherIncompleteCards(
   activeCards: readonly CardSummary[],
   { packs }: Completeness,
@@ -117,5 +116,5 @@ export function listOtherIncompleteCards(
   const countedCards = new Set(packs.flatMap((pack) => pack.items).map((item) => item.fullestCard));
   return activeCards
     .filter((card) => !countedCards.has(card) && listMissingCardFields(card).length > 0)
-    .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt));
+    .reverse();
 }
