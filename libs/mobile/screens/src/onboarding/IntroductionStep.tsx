@@ -18,6 +18,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { IntroductionPanel } from './IntroductionPanel';
 import { INTRODUCTION_PANELS } from './introductionPanels';
 import { PageIndicator } from './PageIndicator';
+import { useHardwareBack } from './useHardwareBack';
 
 const SWIPE_START_DISTANCE = 10;
 
@@ -39,15 +40,20 @@ export function IntroductionStep({ onFinish }: { onFinish: () => void }): ReactE
     setSize({ width: layout.width, height: layout.height });
   }
 
+  function showPanel(index: number): void {
+    setPanelIndex(index);
+    carouselRef.current?.scrollTo({ index, animated: true });
+  }
+
   function showNextPanel(): void {
-    const nextIndex = panelIndex + 1;
-    if (nextIndex === INTRODUCTION_PANELS.length) {
+    if (panelIndex === INTRODUCTION_PANELS.length - 1) {
       onFinish();
     } else {
-      setPanelIndex(nextIndex);
-      carouselRef.current?.scrollTo({ index: nextIndex, animated: true });
+      showPanel(panelIndex + 1);
     }
   }
+
+  useHardwareBack(panelIndex === 0 ? undefined : () => showPanel(panelIndex - 1));
 
   return (
     <ScreenLayout>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { completeUpgrade } from '../../../../../test/completeUpgrade';
-import { pressButton, pressElement, renderApp } from '../../../../../test/renderApp';
+import { pressButton, pressElement, renderApp, runAndSettle } from '../../../../../test/renderApp';
 
 async function renderPackChoice() {
   const app = await renderApp({ isFreshInstall: true });
@@ -8,12 +9,36 @@ async function renderPackChoice() {
   return app;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('advances one panel on Continue', async () => {
   await renderApp({ isFreshInstall: true });
 
   await pressButton('Continue');
 
   expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+});
+
+it('returns one panel on Android’s Back', async () => {
+  await renderApp({ isFreshInstall: true });
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressButton('Continue');
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  await runAndSettle(handleBackPress);
+
+  expect(screen.getByLabelText('Page 1 of 3')).toBeOnTheScreen();
+});
+
+it('keeps the picked packs after a return to the introduction', async () => {
+  await renderPackChoice();
+  await pressElement('checkbox', /^Travel documents/);
+
+  await pressButton('Back');
+  await pressButton('Skip');
+
+  expect(screen.getByRole('checkbox', { name: /^Travel documents/ })).toBeChecked();
 });
 
 it('shows the next cards of a picked pack on the Vault', async () => {

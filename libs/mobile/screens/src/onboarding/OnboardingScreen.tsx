@@ -4,8 +4,15 @@ import { PackChoiceStep } from './PackChoiceStep';
 
 export function OnboardingScreen(): ReactElement {
   const [step, setStep] = useState<'introduction' | 'packChoice'>('introduction');
+  const [packIds, setPackIds] = useState<string[]>([]);
   if (step === 'introduction') {
     return <IntroductionStep onFinish={() => setStep('packChoice')} />;
   }
-  return <PackChoiceStep onBack={() => setStep('introduction')} />;
+  return (
+    <PackChoiceStep
+      packIds={packIds}
+      onChange={setPackIds}
+      onBack={() => setStep('introduction')}
+    />
+  );
 }

@@ -9,33 +9,21 @@ import {
   ScreenLayout,
   ScreenScrollView,
 } from '@holdall/ui';
-import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactElement } from 'react';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { SAVE_CHOICES_OPTIONS } from '../packs/saveChoicesOptions';
 import { PackChoiceList } from './PackChoiceList';
+import { useHardwareBack } from './useHardwareBack';
 
-/** Onboarding is the only route in the stack, so Android's Back would otherwise close the app. */
-function useHardwareBack(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+interface PackChoiceStepProps {
+  packIds: readonly string[];
+  onChange: (packIds: string[]) => void;
+  onBack: () => void;
 }
 
-export function PackChoiceStep({ onBack }: { onBack: () => void }): ReactElement {
+export function PackChoiceStep({ packIds, onChange, onBack }: PackChoiceStepProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [packIds, setPackIds] = useState<string[]>([]);
   const [finishOnboarding, isFinishing] = useAsyncAction(SAVE_CHOICES_OPTIONS, () =>
     dispatch(completeOnboarding(packIds)),
   );
@@ -53,7 +41,7 @@ export function PackChoiceStep({ onBack }: { onBack: () => void }): ReactElement
           title="Where to start?"
           subtitle="Pick any packs you like, and Holdall suggests what to save first. You can change this later."
         />
-        <PackChoiceList selectedPackIds={packIds} onChange={setPackIds} />
+        <PackChoiceList selectedPackIds={packIds} onChange={onChange} />
       </ScreenScrollView>
       <ScreenFooter>
         <ActionButton

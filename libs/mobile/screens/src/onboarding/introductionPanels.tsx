@@ -27,7 +27,7 @@ export interface PanelContent {
 export const INTRODUCTION_PANELS: PanelContent[] = [
   {
     title: 'Save it once.\nFind it in seconds.',
-    message: 'Sizes, serial numbers, policies and receipts, each on its own tidy card.',
+    message: 'Sizes, warranties, policies and receipts, each on a tidy card.',
     rows: [
       {
         icon: Ruler,
@@ -85,7 +85,7 @@ export const INTRODUCTION_PANELS: PanelContent[] = [
   },
   {
     title: 'Your details\nstay yours.',
-    message: 'No account and no tracking. Sharing a card leaves out what’s sensitive.',
+    message: 'No account, no tracking. Sharing leaves out what’s sensitive.',
     rows: [
       {
         icon: Smartphone,
