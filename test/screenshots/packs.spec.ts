@@ -34,6 +34,14 @@ defineScreenshot('completeness-long', { sample: 'long' }, (page) =>
   pressButton(page, /Completeness/),
 );
 
+defineScreenshot('completeness-other-cards', { sample: 'empty' }, async (page) => {
+  await openTemplate(page, 'Products', 'Bicycle');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Completeness/);
+  await page.getByText('Browse packs').scrollIntoViewIfNeeded();
+});
+
 defineScreenshot('completeness-complete', { sample: 'empty' }, async (page) => {
   await openTemplate(page, 'Sizes', 'Shoe size');
   await enterText(page, 'Size', 'EU 42');

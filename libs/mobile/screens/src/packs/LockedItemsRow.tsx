@@ -18,7 +18,7 @@ export function LockedItemsRow({ packName, items }: LockedItemsRowProps): ReactE
   return (
     <ListItem
       leading={<CategoryIcon icon={Lock} />}
-      title={formatCount(items.length, 'more card')}
+      title={formatCount(items.length, 'more suggestion')}
       subtitle="Open this pack with Plus"
       action={
         <IconAction

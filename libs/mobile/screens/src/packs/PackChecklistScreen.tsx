@@ -6,7 +6,9 @@ import {
   useAppSelector,
 } from '@holdall/features';
 import {
-  AlertBanner,
+  ActionButton,
+  CardFan,
+  EmptyView,
   LargeTitle,
   ListGroup,
   ScreenHeader,
@@ -50,11 +52,23 @@ function Checklist({ progress }: { progress: PackProgress }): ReactElement {
   );
 }
 
+function LockedPack(): ReactElement {
+  const requestUpgrade = useUpgradeRequest();
+  return (
+    <EmptyView
+      illustration={<CardFan center={{ icon: Lock }} />}
+      title="This pack is part of Plus"
+      message="The cards you made from it are still in your vault."
+    >
+      <ActionButton label="See Plus" onPress={() => requestUpgrade('packs')} />
+    </EmptyView>
+  );
+}
+
 export function PackChecklistScreen({
   route,
 }: StaticScreenProps<{ packId: string }>): ReactElement {
   const progress = useAppSelector((state) => selectPackProgress(state, route.params.packId));
-  const requestUpgrade = useUpgradeRequest();
   const { name, description } = progress.pack;
   return (
     <ScreenLayout>
@@ -62,16 +76,7 @@ export function PackChecklistScreen({
       <ScreenScrollView>
         <LargeTitle title={name} subtitle={description} />
         {/* A refund can lock the pack while it is open. */}
-        {progress.isLocked ? (
-          <AlertBanner
-            icon={Lock}
-            title="This pack is part of Plus"
-            message="The cards you made from it are still in your vault."
-            action={{ label: 'See Plus', onPress: () => requestUpgrade('packs') }}
-          />
-        ) : (
-          <Checklist progress={progress} />
-        )}
+        {progress.isLocked ? <LockedPack /> : <Checklist progress={progress} />}
       </ScreenScrollView>
     </ScreenLayout>
   );

@@ -4,7 +4,7 @@ import {
   selectPlan,
   useAppSelector,
 } from '@holdall/features';
-import { AppText, ListGroup, MenuItem, SPACING, SummaryPanel } from '@holdall/ui';
+import { AppText, CategoryIcon, ListGroup, ListItem, SPACING, SummaryPanel } from '@holdall/ui';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,8 +46,8 @@ export function PlusSection(): ReactElement {
       </SummaryPanel>
       <ListGroup>
         {!hasPlus && <FreeUsage />}
-        <MenuItem
-          icon={RotateCcw}
+        <ListItem
+          leading={<CategoryIcon icon={RotateCcw} />}
           title={isRestoring ? 'Checking with the store…' : 'Restore purchase'}
           isDisabled={isRestoring}
           onPress={startRestore}

@@ -1,8 +1,11 @@
 import { AppText, MAX_BAR_FONT_SCALE, SPACING, type IconComponent } from '@holdall/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HeroPanel } from './HeroPanel';
 import { PlusIcon } from './PlusIcon';
+
+/** In a shorter window, the comparison needs the icon's space. */
+const MIN_ICON_WINDOW_HEIGHT = 700;
 
 interface UpgradeHeadingProps {
   title: string;
@@ -11,15 +14,16 @@ interface UpgradeHeadingProps {
 }
 
 export function UpgradeHeading({ title, message, icon }: UpgradeHeadingProps): ReactElement {
+  const hasIcon = useWindowDimensions().height >= MIN_ICON_WINDOW_HEIGHT;
   return (
     <HeroPanel style={styles.panel}>
-      <PlusIcon icon={icon} />
+      {hasIcon && <PlusIcon icon={icon} />}
       <AppText
         role="heading"
         variant="largeTitle"
         color="panelText"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.title}
+        style={hasIcon && styles.title}
       >
         {title}
       </AppText>

@@ -14,7 +14,7 @@ export const LIMIT_LABELS = {
 /** Tells the user which limit opened Upgrade. */
 export const LIMIT_MESSAGES = {
   cards: `You’ve used all ${PLAN_LIMITS.cards.free} free cards. This card is kept while you decide.`,
-  reminders: `You’re using all ${PLAN_LIMITS.reminders.free} free reminders. With Plus, every date can have its own.`,
+  reminders: `The free plan has room for ${PLAN_LIMITS.reminders.free} reminders. With Plus, every date can have its own.`,
   packs: `The free plan has ${PLAN_LIMITS.packs.free} guided packs. Plus opens all ${PACKS.length}, and lifts every other limit too.`,
   systemSearch: `Phone search finds your ${PLAN_LIMITS.systemSearch.free} latest cards for free. Plus lifts that limit.`,
   batchCapture: 'Batch capture is part of Plus. Photograph a whole pile of papers in one go.',
