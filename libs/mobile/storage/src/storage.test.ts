@@ -40,3 +40,13 @@ it('stores text that looks like SQL as text', async () => {
 
   expect(await storage.cardRepository.findCard(card.id)).toEqual(card);
 });
+
+it('configures the connection to need no temporary directory', async () => {
+  const memoryTempStore = 2;
+  const storage = await createTestStorage();
+
+  await storage.openStorage();
+
+  const rows = await storage.runExclusively((database) => database.executeSql('PRAGMA temp_store'));
+  expect(rows).toEqual([{ temp_store: memoryTempStore }]);
+});

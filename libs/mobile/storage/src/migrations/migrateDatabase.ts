@@ -24,6 +24,9 @@ const CONNECTION_PRAGMAS = [
   // With NORMAL, a power loss can roll back a save that the user has seen confirmed.
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
+  // Android 12 and earlier give SQLite no temporary directory, so a statement journal over 64 KiB
+  // would fail with SQLITE_IOERR_GETTEMPPATH.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 export class NewerSchemaError extends Error {
