@@ -2,7 +2,7 @@ import { toCalendarDate, toLocalInstant } from '@holdall/domain';
 import type { DatePicker, DatePickerProps } from '@holdall/services';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 function InlineDatePicker(props: DatePickerProps): ReactElement {
   return (
@@ -14,6 +14,7 @@ function InlineDatePicker(props: DatePickerProps): ReactElement {
       maximumDate={toLocalInstant(props.maximumDate)}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
+      style={styles.calendar}
       onValueChange={(_event, instant) => props.onChange(toCalendarDate(instant))}
     />
   );
@@ -28,6 +29,8 @@ function DialogDatePicker(props: DatePickerProps): null {
       maximumDate: toLocalInstant(props.maximumDate),
       onValueChange: (_event, instant) => props.onChange(toCalendarDate(instant)),
       onDismiss: props.onDismiss,
+      // The dialog cannot open without an Activity. Its owner must unmount it to open it again.
+      onError: props.onDismiss,
     });
   });
   useEffect(() => openDialog(), []);
@@ -38,3 +41,6 @@ export const deviceDatePicker: DatePicker =
   Platform.OS === 'android'
     ? { presentation: 'dialog', View: DialogDatePicker }
     : { presentation: 'inline', View: InlineDatePicker };
+
+// The native calendar sets its own width.
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { buildCard } from '../../../../../test/builders';
 import {
   enterText,
@@ -65,4 +67,16 @@ it('moves the cards of a removed category to Other', async () => {
   await relaunchApp(app);
 
   expect(screen.getByRole('radio', { name: 'Other' })).toBeOnTheScreen();
+});
+
+it('closes the keyboard first on a tap outside the form', async () => {
+  await openCategoriesWithWorkCard();
+  await pressButton('New category');
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Close sheet');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(screen.getByLabelText('Category name')).toBeOnTheScreen();
 });

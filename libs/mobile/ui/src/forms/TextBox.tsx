@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -53,6 +54,8 @@ export function TextBox({
           <AppText
             aria-hidden
             numberOfLines={MAX_VISIBLE_LINE_COUNT}
+            // Android's default for an input, so that both wrap at the same words.
+            textBreakStrategy="simple"
             style={[styles.sizer, paddingStyle, { minHeight }]}
           >
             {`${inputProps.value ?? ''} `}
@@ -61,7 +64,10 @@ export function TextBox({
         <TextInput
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.controlOutline}
-          selectionColor={colors.accentFill}
+          // Android draws the selection opaque; iOS derives the caret and a translucent one from it.
+          selectionColor={Platform.OS === 'android' ? colors.searchHighlight : colors.accentText}
+          cursorColor={colors.accentText}
+          selectionHandleColor={colors.accentText}
           keyboardAppearance={colorScheme}
           autoComplete="off"
           {...inputProps}

@@ -1,34 +1,16 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import {
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../content/AppText';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { createThemedStyles } from '../theme/appTheme';
-import { DURATIONS, GUTTER, MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/dimensions';
+import { GUTTER, MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/dimensions';
 import { useSheetRegistration } from './SheetHost';
-
-const DISMISS_DISTANCE = 96;
-/** In points per second. */
-const DISMISS_VELOCITY = 800;
-const SLIDE_TIMING = { duration: DURATIONS.transition };
-const FADE_TIMING = { duration: DURATIONS.fade, reduceMotion: ReduceMotion.Never };
+import { useSheetAnimation } from './useSheetAnimation';
 
 export interface ModalSheetProps {
   title: string;
@@ -43,55 +25,24 @@ export interface ModalSheetProps {
 function SheetView({ title, message, children, footer, onDismiss }: ModalSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const isMotionReduced = useReducedMotion();
-  const timing = isMotionReduced ? FADE_TIMING : SLIDE_TIMING;
-  const openFraction = useSharedValue(0);
-  const dragOffset = useSharedValue(0);
-
-  function animateDismissal(): void {
-    openFraction.set(
-      withTiming(0, timing, (isFinished) => {
-        if (isFinished) {
-          scheduleOnRN(onDismiss);
-        }
-      }),
-    );
-  }
-
+  const bottomPadding = Math.max(insets.bottom, GUTTER);
+  const { animateDismissal, dragGesture, backdropStyle, sheetStyle } = useSheetAnimation(onDismiss);
   useSheetRegistration(animateDismissal);
-  // Runs on every render, so that a sheet which its owner keeps mounted after onDismiss reopens.
-  useEffect(() => {
-    if (openFraction.get() === 0) {
-      openFraction.set(withTiming(1, timing));
+  useAnnouncement(title);
+
+  // A tap outside is also how a keyboard is closed, and that must not discard the typed text.
+  function handleBackdropPress(): void {
+    if (KeyboardController.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      animateDismissal();
     }
-  });
-
-  const dragGesture = usePanGesture({
-    onUpdate: (event) => {
-      'worklet';
-      dragOffset.set(Math.max(0, event.translationY));
-    },
-    onDeactivate: (event) => {
-      'worklet';
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
-        scheduleOnRN(animateDismissal);
-      }
-      dragOffset.set(withTiming(0, timing));
-    },
-  });
-
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
-  const sheetStyle = useAnimatedStyle(() => {
-    const slideOffset = isMotionReduced ? 0 : (1 - openFraction.get()) * windowHeight;
-    return {
-      opacity: isMotionReduced ? openFraction.get() : 1,
-      transform: [{ translateY: slideOffset + dragOffset.get() }],
-    };
-  });
+  }
 
   return (
     <View
+      // A collapsed view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       role="dialog"
       aria-modal
       aria-label={title}
@@ -103,18 +54,17 @@ function SheetView({ title, message, children, footer, onDismiss }: ModalSheetPr
           role="button"
           aria-label="Close sheet"
           style={StyleSheet.absoluteFill}
-          onPress={animateDismissal}
+          onPress={handleBackdropPress}
         />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        // The keyboard covers the bottom padding, except for one gutter.
+        keyboardVerticalOffset={GUTTER - bottomPadding}
         pointerEvents="box-none"
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Animated.View
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, GUTTER) }, sheetStyle]}
-        >
+        <Animated.View style={[styles.sheet, { paddingBottom: bottomPadding }, sheetStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />

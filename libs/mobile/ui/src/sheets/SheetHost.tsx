@@ -31,7 +31,9 @@ export function SheetHost({ isFocused, children }: SheetHostProps): ReactElement
     <SetSheetCountContext value={setSheetCount}>
       <IsHostFocusedContext value={isFocused}>
         <Portal.Host>
-          <View aria-hidden={sheetCount > 0} style={styles.screen}>
+          {/* A collapsable view exists natively only while it is hidden. Each change would then
+              re-parent the screen's views, and a text input would lose its focus. */}
+          <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.screen}>
             {children}
           </View>
         </Portal.Host>
