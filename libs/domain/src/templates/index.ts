@@ -9,6 +9,7 @@ import { RECEIPT_TEMPLATES } from './receiptTemplates';
 import { SIZE_TEMPLATES } from './sizeTemplates';
 import { TRAVEL_TEMPLATES } from './travelTemplates';
 
+export { GENERIC_TEMPLATE_ID } from './otherTemplates';
 export type { CardTemplate };
 
 export const CARD_TEMPLATES: readonly CardTemplate[] = [

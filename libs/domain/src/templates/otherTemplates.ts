@@ -1,9 +1,12 @@
 import type { CardTemplate } from './cardTemplate';
 import { defineField, defineKeyDate, markRequired } from './commonFields';
 
+/** The template of a card that starts without a choice of template. */
+export const GENERIC_TEMPLATE_ID = 'detail';
+
 export const OTHER_TEMPLATES: readonly CardTemplate[] = [
   {
-    id: 'detail',
+    id: GENERIC_TEMPLATE_ID,
     name: 'Quick detail',
     categoryId: 'other',
     icon: 'shapes',

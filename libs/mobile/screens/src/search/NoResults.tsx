@@ -1,4 +1,4 @@
-import { hasActiveFilter, type SearchFilters } from '@holdall/domain';
+import { GENERIC_TEMPLATE_ID, hasActiveFilter, type SearchFilters } from '@holdall/domain';
 import { prepareTemplateDraft, useAppDispatch } from '@holdall/features';
 import { ActionButton } from '@holdall/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -25,7 +25,7 @@ export function NoResults({ query, filters, onClearFilters }: NoResultsProps): R
   const isFiltered = hasActiveFilter(filters);
 
   function openEditor(): void {
-    const draft = dispatch(prepareTemplateDraft('detail'));
+    const draft = dispatch(prepareTemplateDraft(GENERIC_TEMPLATE_ID));
     navigation.navigate('CardEditor', {
       draft: { ...draft, title: query, categoryId: filters.categoryId ?? draft.categoryId },
     });
