@@ -97,3 +97,9 @@ it('highlights an amount across its group separator', () => {
 
   expect(formatSnippet({ fields }, '1299')).toBe('Price: £[1,299].50');
 });
+
+it('shows the date field that a numeric date matches', () => {
+  const fields = [buildField({ value: '29' }), buildKeyDateField('2027-01-29')];
+
+  expect(formatSnippet({ fields }, '29/01/2027')).toBe('Expiry date: [2027-01-29]');
+});

@@ -3,7 +3,7 @@ import { formatFieldValue } from '../cards/fields';
 import { buildExcerpt, type ExcerptOptions, type TextSegment } from './buildExcerpt';
 import { findRangesByWord, mergeRanges, type RangesByWord } from './findMatchRanges';
 import { getFieldSearchText, listValueSpellings } from './searchDocument';
-import { parseSearchQuery, type QueryClause } from './searchQuery';
+import { parseQueryAlternatives, type QueryClause } from './searchQuery';
 
 export interface MatchSnippet {
   label: TextSegment[];
@@ -115,7 +115,7 @@ function buildBodySnippet(source: SnippetSource, missingWords: string[]): MatchS
 
 /** Returns a search result's highlighted title, and the text that shows why else it matched. */
 export function describeMatch(card: Card, query: string, locale: string): MatchDescription {
-  const clauses = parseSearchQuery(query);
+  const clauses = parseQueryAlternatives(query, locale).flat();
   const titleMatch = matchText(card.title, clauses);
   const title = highlightMatch(titleMatch, TITLE_EXCERPT);
   const missingWords = clauses.flat().filter((word) => !titleMatch.rangesByWord.has(word));

@@ -15,6 +15,10 @@ function buildWordExpression(word: string): string {
   return combineExpressions('OR', prefixQueries);
 }
 
+function buildWholeWordExpression(clauses: QueryClause[]): string {
+  return combineExpressions('AND', clauses.flat().map(quoteTerm));
+}
+
 /** With AND, a card must match every word; with OR, any word. */
 function buildQueryExpression(operator: 'AND' | 'OR', clauses: QueryClause[]): string {
   const clauseExpressions = clauses.map((words) => {
@@ -27,13 +31,18 @@ function buildQueryExpression(operator: 'AND' | 'OR', clauses: QueryClause[]): s
 }
 
 /** Returns one FTS5 query per rank, best first. The last one matches every result. */
-export function listRankedExpressions(clauses: QueryClause[]): string[] {
-  if (clauses.length === 0) {
+export function listRankedExpressions(alternatives: QueryClause[][]): string[] {
+  if (alternatives.flat().length === 0) {
     return [];
   }
-  const everyWholeWord = combineExpressions('AND', clauses.flat().map(quoteTerm));
-  const everyWord = buildQueryExpression('AND', clauses);
-  const anyWord = buildQueryExpression('OR', clauses);
+
+  function combineAlternatives(buildExpression: (clauses: QueryClause[]) => string): string {
+    return combineExpressions('OR', alternatives.map(buildExpression));
+  }
+
+  const everyWholeWord = combineAlternatives(buildWholeWordExpression);
+  const everyWord = combineAlternatives((clauses) => buildQueryExpression('AND', clauses));
+  const anyWord = combineAlternatives((clauses) => buildQueryExpression('OR', clauses));
   return [
     `title: ${everyWholeWord}`,
     `title: ${everyWord}`,

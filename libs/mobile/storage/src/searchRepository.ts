@@ -1,11 +1,15 @@
-import { parseSearchQuery, type Card, type CardCriteria } from '@holdall/domain';
+import type { Card, CardCriteria, QueryClause } from '@holdall/domain';
 import type { SqlDatabase } from '@holdall/services';
 import { CARD_COLUMNS, decodeCardRow, type CardRow } from './cardRows';
 import { listRankedExpressions } from './matchExpressions';
 
 export interface SearchRepository {
   /** Returns the best `limit` active cards by rank, and within a rank the newest first. */
-  searchCards(query: string, criteria: CardCriteria, limit: number): Promise<Card[]>;
+  searchCards(
+    alternatives: QueryClause[][],
+    criteria: CardCriteria,
+    limit: number,
+  ): Promise<Card[]>;
 }
 
 // FTS5 yields rows in rowid order, so the scan stops at the limit however many cards match.
@@ -43,10 +47,10 @@ export function createSearchRepository(database: SqlDatabase): SearchRepository 
   }
 
   return {
-    async searchCards(query, criteria, limit) {
+    async searchCards(alternatives, criteria, limit) {
       // A card that several ranks match keeps the position of its best one.
       const rankedRowIds = new Set<number>();
-      for (const expression of listRankedExpressions(parseSearchQuery(query))) {
+      for (const expression of listRankedExpressions(alternatives)) {
         const rowIds = await findRowIds(expression, criteria, limit);
         rowIds.forEach((rowId) => rankedRowIds.add(rowId));
         if (rankedRowIds.size >= limit) {

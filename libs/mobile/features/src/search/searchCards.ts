@@ -1,5 +1,10 @@
-import { toCardCriteria, type Card, type SearchFilters } from '@holdall/domain';
-import { selectToday } from '../app/appSlice';
+import {
+  parseQueryAlternatives,
+  toCardCriteria,
+  type Card,
+  type SearchFilters,
+} from '@holdall/domain';
+import { selectLocale, selectToday } from '../app/appSlice';
 import type { AppThunk } from '../store/types';
 
 const SEARCH_PAGE_SIZE = 50;
@@ -22,9 +27,10 @@ export function searchCards({
   pageCount = 1,
 }: SearchRequest): AppThunk<SearchResults> {
   return async (_dispatch, getState, { searchRepository }) => {
+    const alternatives = parseQueryAlternatives(query, selectLocale(getState()));
     const criteria = toCardCriteria(filters, selectToday(getState()));
     const limit = pageCount * SEARCH_PAGE_SIZE;
-    const cards = await searchRepository.searchCards(query, criteria, limit + 1);
+    const cards = await searchRepository.searchCards(alternatives, criteria, limit + 1);
     return { cards: cards.slice(0, limit), hasMore: cards.length > limit };
   };
 }

@@ -104,6 +104,31 @@ describe('a card', () => {
   });
 });
 
+describe('a numeric date', () => {
+  const cards = [
+    buildCard({ title: 'Passport', fields: [buildKeyDateField('2029-09-04')] }),
+    buildCard({ title: 'Licence', fields: [buildKeyDateField('2029-04-09')] }),
+  ];
+
+  it.each([
+    ['04/09/2029', 'en-GB', 'Passport'],
+    ['04/09/2029', 'en-US', 'Licence'],
+    ['4/9/29', 'en-US', 'Licence'],
+    ['4.9.2029', 'de-DE', 'Passport'],
+    ['2029/9/4', 'ja-JP', 'Passport'],
+    ['9/2029', 'en-GB', 'Passport'],
+    ['pass 04/09/2029', 'en-GB', 'Passport'],
+  ])('%s in %s finds the date field of %s', async (query, locale, expectedTitle) => {
+    const { store } = await launchStore({ cards, outcomes: { locale } });
+
+    expect(await searchTitles(store, query)).toEqual([expectedTitle]);
+  });
+
+  it.each(['04/09/2029', '30/02/2029'])('%s also finds the same text', async (query) => {
+    expect(await searchFieldValue(`Paid ${query}`, query)).toEqual(['Target']);
+  });
+});
+
 describe('for generated text', () => {
   const characterArbitrary = fc.constantFrom(...'abSßé\u0301İ1112٢½保ｶﾞ𠮷+-"* \n');
   const notesArbitrary = fc.string({ unit: characterArbitrary, maxLength: 60, size: 'max' });
