@@ -130,8 +130,8 @@ export function createFakeNotifier({
       pendingById.clear();
     },
 
-    async emitEvent(type, { payload }) {
-      const event = { type, target: payload.target };
+    async emitEvent(type, { id, payload }) {
+      const event = { type, notificationId: id, target: payload.target };
       if (eventListener) {
         await eventListener(event);
       } else {

@@ -1,5 +1,6 @@
 import type { ReminderRule } from '@holdall/domain';
 import * as features from '@holdall/features';
+import { isDeepStrictEqual } from 'node:util';
 import { buildDraft, buildKeyDateField } from '../builders';
 import { returnToForeground } from '../reminders';
 import { relaunchStore, type TestStore } from '../testDevice';
@@ -98,11 +99,21 @@ async function saveRule(
   const result = await store.dispatch(
     features.saveReminder({ cardId: card.id, rule, reminderId: editedReminder?.id }),
   );
+  const hasEqualRule = simulation.reminders.some(
+    (other) => other.card === card && isActive(other) && isDeepStrictEqual(other.rule, rule),
+  );
+  expect(result.status === 'saved').toBe(!hasEqualRule);
   if (result.status !== 'saved') {
     return;
   }
   if (!editedReminder) {
-    simulation.reminders.push({ id: result.reminder.id, card, rule, upcoming: [] });
+    simulation.reminders.push({
+      id: result.reminder.id,
+      card,
+      rule,
+      isDeleted: false,
+      upcoming: [],
+    });
   }
   applyRule(editedReminder ?? simulation.reminders.at(-1), rule, clock.getNow());
 }
@@ -119,6 +130,12 @@ function listKeyDateReminders({ reminders }: Simulation, card: ModelCard) {
   );
 }
 
+function getDistinctTimings(reminders: ModelReminder[]) {
+  return new Set(
+    reminders.map(({ rule }) => `${rule.leadDays} ${rule.repeat} ${rule.repeatInterval}`),
+  );
+}
+
 function moveToKeyDate({ device }: Simulation, reminders: ModelReminder[]) {
   for (const reminder of reminders.filter(({ rule, card }) => rule.anchorDate !== card.keyDate)) {
     applyRule(
@@ -129,9 +146,36 @@ function moveToKeyDate({ device }: Simulation, reminders: ModelReminder[]) {
   }
 }
 
+/** Presses Snooze or Done on a delivered notification while the app is closed, then launches it. */
+function defineNotificationCommand(type: 'snooze' | 'done'): Command {
+  return async (simulation, input) => {
+    const { fakes, clock } = simulation.device;
+    const reminder = pickItem(
+      simulation.reminders.filter(isActive).filter(({ overdue }) => overdue),
+      input,
+    );
+    const notification = fakes.notifier
+      .listDeliveredNotifications()
+      .find(({ id }) => id === `${reminder?.id}@${reminder?.overdue.fireDate}`);
+    if (notification) {
+      fakes.killProcess();
+      features.createAppStore(fakes);
+      await fakes.notifier.emitEvent(type, notification);
+      if (type === 'done') {
+        applyDone(reminder);
+      } else {
+        applySnooze(reminder, 1, clock.getNow());
+      }
+    }
+    simulation.device = await relaunchStore(simulation.device);
+  };
+}
+
 /** The ways in which the app comes to the foreground after time has passed. */
 export const START_COMMANDS: Record<string, Command> = {
   resumeApp: ({ device }) => returnToForeground(device),
+  snoozeNotification: defineNotificationCommand('snooze'),
+  completeNotification: defineNotificationCommand('done'),
 
   async relaunchApp(simulation) {
     simulation.device = await relaunchStore(simulation.device);
@@ -181,9 +225,11 @@ export const USER_COMMANDS: Record<string, Command> = {
       features.renewCard(card.id, { fieldKey: 'expiryDate', date: card.keyDate, number: '' }),
     );
     // Of several equal done reminders the app restarts any one, so the model follows its choice.
-    const activeReminders = listKeyDateReminders(simulation, card).filter(({ id }) =>
+    const reminders = listKeyDateReminders(simulation, card).filter(({ isDeleted }) => !isDeleted);
+    const activeReminders = reminders.filter(({ id }) =>
       features.selectActiveReminderById(store.getState(), id),
     );
+    expect(getDistinctTimings(activeReminders)).toEqual(getDistinctTimings(reminders));
     moveToKeyDate(simulation, activeReminders);
   }),
 
@@ -215,7 +261,7 @@ export const USER_COMMANDS: Record<string, Command> = {
   }),
 
   deleteReminder: defineReminderCommand(({ device }, _input, reminder) => {
-    Object.assign(reminder, { overdue: undefined, upcoming: [] });
+    Object.assign(reminder, { isDeleted: true, overdue: undefined, upcoming: [] });
     return device.store.dispatch(features.deleteReminder(reminder.id));
   }),
 };

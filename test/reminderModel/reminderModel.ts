@@ -22,6 +22,7 @@ export interface ModelReminder {
   id: string;
   card: ModelCard;
   rule: ReminderRule;
+  isDeleted: boolean;
   /** The occurrence that has fired and is neither snoozed nor done. */
   overdue?: ModelOccurrence;
   upcoming: ModelOccurrence[];
@@ -60,15 +61,6 @@ function listDueDates({ anchorDate, repeat, repeatInterval }: ReminderRule, toda
   ).filter((date) => date >= today);
 }
 
-/** `first` replaces every occurrence up to its fire date. */
-function setFirstOccurrence(reminder: ModelReminder, first: ModelOccurrence) {
-  reminder.overdue = undefined;
-  reminder.upcoming = [
-    first,
-    ...reminder.upcoming.filter(({ fireDate }) => fireDate > first.fireDate),
-  ];
-}
-
 export function isActive({ card, overdue, upcoming }: ModelReminder) {
   return card.deletionTime === undefined && (overdue !== undefined || upcoming.length > 0);
 }
@@ -82,10 +74,11 @@ export function applyRule(reminder: ModelReminder, rule: ReminderRule, now: Date
   );
   const [first] = reminder.upcoming;
   if (first.fireTime <= now.getTime()) {
-    setFirstOccurrence(
-      reminder,
-      buildOccurrence(first.dueDate, addDays(today, now.getHours() < 9 ? 0 : 1)),
-    );
+    const late = buildOccurrence(first.dueDate, addDays(today, now.getHours() < 9 ? 0 : 1));
+    reminder.upcoming = [
+      late,
+      ...reminder.upcoming.filter(({ fireDate }) => fireDate > late.fireDate),
+    ];
   }
 }
 
@@ -97,15 +90,21 @@ export function applyDone(reminder: ModelReminder) {
   }
 }
 
-/** Returns the date that the user asks for. */
+/** Postpones one occurrence and removes none. Returns the date that the user asks for. */
 export function applySnooze(reminder: ModelReminder, dayCount: number, now: Date) {
-  const { dueDate, fireDate } = reminder.overdue ?? reminder.upcoming[0];
+  const [{ dueDate, fireDate }, ...repeats] = [reminder.overdue ?? [], reminder.upcoming].flat();
   const requestedDate = addDays([fireDate, getLocalDate(now)].sort()[1], dayCount);
-  const isKeyDateAhead =
-    reminder.rule.fieldKey !== undefined && getMorningTime(dueDate) > now.getTime();
-  const date = isKeyDateAhead && dueDate < requestedDate ? dueDate : requestedDate;
-  if (date > fireDate) {
-    setFirstOccurrence(reminder, buildOccurrence(dueDate, date));
+  const upperBounds = [requestedDate];
+  if (reminder.rule.fieldKey !== undefined && getMorningTime(dueDate) > now.getTime()) {
+    upperBounds.push(dueDate);
+  }
+  if (repeats.length > 0) {
+    upperBounds.push(addDays(repeats[0].fireDate, -1));
+  }
+  const snoozed = buildOccurrence(dueDate, upperBounds.sort()[0]);
+  if (snoozed.fireDate > fireDate && snoozed.fireTime > now.getTime()) {
+    reminder.overdue = undefined;
+    reminder.upcoming = [snoozed, ...repeats];
   }
   return requestedDate;
 }

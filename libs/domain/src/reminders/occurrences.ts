@@ -91,21 +91,30 @@ export function alignFireAt(
   return scheduledFireAt;
 }
 
-/** Returns the repeat that follows `previous`, skipping any that a snooze has passed. */
+/** Returns the dates of the first repeat that fires after `fireDate`. */
+export function findNextRepeatDates(
+  reminder: Reminder,
+  fireDate: CalendarDate,
+): Omit<Occurrence, 'fireAt'> | undefined {
+  if (reminder.repeat === 'none') {
+    return undefined;
+  }
+  const coveredDate = addCalendarDays(fireDate, reminder.leadDays);
+  const dueDate = findRepeatDateAfter(getReminderRule(reminder), coveredDate);
+  return dueDate === undefined
+    ? undefined
+    : { dueDate, fireDate: addCalendarDays(dueDate, -reminder.leadDays) };
+}
+
 export function findNextOccurrence(
   reminder: Reminder,
   previous: Occurrence,
   { now, scheduledFireTimes }: ScheduleContext,
 ): Occurrence | undefined {
-  if (reminder.repeat === 'none') {
+  const dates = findNextRepeatDates(reminder, previous.fireDate);
+  if (!dates) {
     return undefined;
   }
-  const coveredDate = addCalendarDays(previous.fireDate, reminder.leadDays);
-  const dueDate = findRepeatDateAfter(getReminderRule(reminder), coveredDate);
-  if (dueDate === undefined) {
-    return undefined;
-  }
-  const fireDate = addCalendarDays(dueDate, -reminder.leadDays);
-  const scheduledFireAt = scheduledFireTimes[buildNotificationId(reminder.id, fireDate)];
-  return { dueDate, fireDate, fireAt: alignFireAt(scheduledFireAt, fireDate, now) };
+  const scheduledFireAt = scheduledFireTimes[buildNotificationId(reminder.id, dates.fireDate)];
+  return { ...dates, fireAt: alignFireAt(scheduledFireAt, dates.fireDate, now) };
 }

@@ -126,3 +126,19 @@ export function planNotifications(
     ? [...notifications, toOverflowNotification(earliestOmitted)]
     : notifications;
 }
+
+/**
+ * Returns the ids that announce the fired `reminders`, including the overflow notification that
+ * replaced any without a slot. Each is displayed, or about to be: Android's alarms are inexact.
+ */
+export function listFiredNotificationIds(reminders: readonly Reminder[]): string[] {
+  return reminders
+    .filter(({ state }) => state === 'fired')
+    .flatMap((reminder) => {
+      const { fireDate } = getCurrentOccurrence(reminder);
+      return [
+        buildNotificationId(reminder.id, fireDate),
+        buildNotificationId(OVERFLOW_ID_PREFIX, fireDate),
+      ];
+    });
+}

@@ -17,6 +17,12 @@ it.each([
     buildKeyDateField('2027-01-29', { previousValues: ['2026-07-29'] }),
     '2027-07-29',
   ],
+  [
+    'a previous term that is shorter than the term of the template',
+    'subscription',
+    buildKeyDateField('2027-01-29', { previousValues: ['2026-12-29'] }),
+    '2027-02-28',
+  ],
   ['a year by default', undefined, buildKeyDateField('2027-01-29'), '2028-01-29'],
   [
     'a term from today after a long lapse',

@@ -40,13 +40,14 @@ export function findRenewableNumberField({
   );
 }
 
+/** The shorter of the template's term and the previous one: a late suggestion would skip a date. */
 function getTermMonths(card: Pick<CardSummary, 'templateId'>, field: Field): number {
+  const templateTermMonths = findTemplate(card.templateId)?.termMonths;
   const previousDate = field.previousValues?.[0] ?? field.value;
   const previousTermMonths = countCalendarMonthsBetween(previousDate, field.value);
-  return (
-    findTemplate(card.templateId)?.termMonths ??
-    (previousTermMonths > 0 ? previousTermMonths : DEFAULT_TERM_MONTHS)
-  );
+  return previousTermMonths > 0
+    ? Math.min(previousTermMonths, templateTermMonths ?? Infinity)
+    : (templateTermMonths ?? DEFAULT_TERM_MONTHS);
 }
 
 /** Returns one term after the field's date, or after `today` when that would have passed too. */

@@ -34,3 +34,11 @@ it('lets a reminder pass a date of its own', () => {
 
   expect(listSnoozeOptions(reminder, getTestNow())[0].date).toBe('2027-01-30');
 });
+
+it('offers no date from the fire date of the next repeat on', () => {
+  const reminder = buildReminder(buildPassport(), { repeat: 'monthly' });
+
+  const options = listSnoozeOptions(reminder, new Date('2027-02-11T10:00'));
+
+  expect(options).toEqual([{ label: 'Tomorrow', date: '2027-02-12' }]);
+});

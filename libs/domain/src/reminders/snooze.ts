@@ -5,12 +5,16 @@ import {
   type CalendarDate,
 } from '../dates/calendarDate';
 import { isFireTimeAhead } from './fireTime';
-import { getCurrentOccurrence } from './occurrences';
+import { findNextRepeatDates, getCurrentOccurrence } from './occurrences';
 import type { Reminder } from './reminder';
 
-export interface SnoozeRange {
-  minimumDate: CalendarDate;
+interface SnoozeLimit {
   maximumDate: CalendarDate;
+  limitReason?: 'keyDate' | 'nextRepeat';
+}
+
+export interface SnoozeRange extends SnoozeLimit {
+  minimumDate: CalendarDate;
 }
 
 interface SnoozeOption {
@@ -31,16 +35,31 @@ function getSnoozeStartDate(reminder: Reminder, now: Date): CalendarDate {
   return fireDate > today ? fireDate : today;
 }
 
-/** Returns undefined when the reminder already fires on a key date that is still ahead. */
-export function findSnoozeRange(reminder: Reminder, now: Date): SnoozeRange | undefined {
+/** A snooze must not pass a key date that is still ahead, or replace the next repeat. */
+function getSnoozeLimit(reminder: Reminder, now: Date): SnoozeLimit {
   const { dueDate, fireDate } = getCurrentOccurrence(reminder);
-  const isKeyDateAhead = reminder.fieldKey !== undefined && isFireTimeAhead(dueDate, now);
-  const maximumDate = isKeyDateAhead ? dueDate : MAX_CALENDAR_DATE;
-  if (fireDate >= maximumDate) {
+  const nextFireDate = findNextRepeatDates(reminder, fireDate)?.fireDate;
+  const limit: SnoozeLimit =
+    reminder.fieldKey !== undefined && isFireTimeAhead(dueDate, now)
+      ? { maximumDate: dueDate, limitReason: 'keyDate' }
+      : { maximumDate: MAX_CALENDAR_DATE };
+  return nextFireDate !== undefined && nextFireDate <= limit.maximumDate
+    ? { maximumDate: addCalendarDays(nextFireDate, -1), limitReason: 'nextRepeat' }
+    : limit;
+}
+
+/** Returns undefined when no later 09:00 is within the limit. */
+export function findSnoozeRange(reminder: Reminder, now: Date): SnoozeRange | undefined {
+  const limit = getSnoozeLimit(reminder, now);
+  const { maximumDate } = limit;
+  if (
+    getCurrentOccurrence(reminder).fireDate >= maximumDate ||
+    !isFireTimeAhead(maximumDate, now)
+  ) {
     return undefined;
   }
   const nextDate = addCalendarDays(getSnoozeStartDate(reminder, now), 1);
-  return { minimumDate: nextDate < maximumDate ? nextDate : maximumDate, maximumDate };
+  return { ...limit, minimumDate: nextDate < maximumDate ? nextDate : maximumDate };
 }
 
 export function clampSnoozeDate(
@@ -64,7 +83,11 @@ export function listSnoozeOptions(reminder: Reminder, now: Date): SnoozeOption[]
     label: startDate === toCalendarDate(now) ? preset.labelFromToday : preset.labelFromFireDate,
     date: addCalendarDays(startDate, preset.dayCount),
   })).filter(({ date }) => date <= range.maximumDate);
-  const isComplete =
-    options.length === SNOOZE_PRESETS.length || options.at(-1)?.date === range.maximumDate;
-  return isComplete ? options : [...options, { label: 'On the day', date: range.maximumDate }];
+  const isKeyDateMissing =
+    range.limitReason === 'keyDate' &&
+    options.length < SNOOZE_PRESETS.length &&
+    options.at(-1)?.date !== range.maximumDate;
+  return isKeyDateMissing
+    ? [...options, { label: 'On the day', date: range.maximumDate }]
+    : options;
 }

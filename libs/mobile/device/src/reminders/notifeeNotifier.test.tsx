@@ -92,10 +92,10 @@ it('reports a background action with its target', async () => {
 
   await emitBackgroundEvent({
     type: EventType.ACTION_PRESS,
-    detail: { pressAction: { id: 'snooze' }, notification: { data: TARGET } },
+    detail: { pressAction: { id: 'snooze' }, notification: { id: 'id', data: TARGET } },
   });
 
-  expect(listener).toHaveBeenCalledWith({ type: 'snooze', target: TARGET });
+  expect(listener).toHaveBeenCalledWith({ type: 'snooze', notificationId: 'id', target: TARGET });
 });
 
 it('does not report the creation of a trigger, which would start another reconciliation', async () => {

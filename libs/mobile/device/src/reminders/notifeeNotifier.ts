@@ -70,7 +70,11 @@ async function forwardEvent(
   }
   const { reminderId, cardId } = detail.notification?.data ?? {};
   const hasTarget = typeof reminderId === 'string' && typeof cardId === 'string';
-  await listener({ type: eventType, target: hasTarget ? { reminderId, cardId } : undefined });
+  await listener({
+    type: eventType,
+    notificationId: detail.notification?.id,
+    target: hasTarget ? { reminderId, cardId } : undefined,
+  });
 }
 
 /** iOS reports the tap that started the app as an ordinary event. */

@@ -8,6 +8,7 @@ import {
   listPendingFireTimes,
 } from '../../../../../test/reminders';
 import { launchStore, relaunchStore } from '../../../../../test/testDevice';
+import { setTimeZone } from '../../../../../test/timeZone';
 
 /** Delivers a reminder on 2027-01-15, then starts a process that mounts no interface. */
 async function startHeadlessAfterDelivery(rule?: Partial<ReminderRule>) {
@@ -63,4 +64,42 @@ it('keeps a dismissed reminder overdue', async () => {
 
   const { store } = await relaunchStore(device);
   expect(selectActiveReminders(store.getState())).toMatchObject([{ state: 'fired' }]);
+});
+
+it('keeps the latest repeat overdue after Done on an earlier notification', async () => {
+  const { device, notifier, notification } = await startHeadlessAfterDelivery({
+    repeat: 'monthly',
+  });
+  device.clock.setNow(new Date(2027, 1, 15, 10));
+
+  await notifier.emitEvent('done', notification);
+
+  const { store } = await relaunchStore(device);
+  expect(selectActiveReminders(store.getState())).toMatchObject([
+    { state: 'fired', fireDate: '2027-02-14' },
+  ]);
+});
+
+it('snoozes a notification that iOS delivered early, in a time zone further east', async () => {
+  setTimeZone('Europe/London');
+  const card = buildPassport();
+  const device = await launchStore(buildVaultOptions([card], [buildReminder(card)]));
+  const [notification] = device.fakes.notifier.listPendingNotifications();
+  setTimeZone('Asia/Tokyo');
+  device.clock.setNow(new Date('2027-01-15T09:30+09:00'));
+
+  await device.fakes.notifier.emitEvent('snooze', notification);
+
+  expect(listPendingFireTimes(device)).toEqual(['2027-01-16T00:00:00.000Z']);
+});
+
+it('keeps the next repeat when a snooze would fall on its fire date', async () => {
+  const { device, notifier, notification } = await startHeadlessAfterDelivery({
+    repeat: 'monthly',
+  });
+  device.clock.setNow(new Date(2027, 1, 13, 10));
+
+  await notifier.emitEvent('snooze', notification);
+
+  expect(notifier.listPendingNotifications()[0].payload.body).toBe('Expires 28 Feb, in 14 days');
 });

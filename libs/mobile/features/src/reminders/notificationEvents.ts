@@ -1,4 +1,9 @@
-import { addCalendarDays, isOverdueReminder, toCalendarDate } from '@holdall/domain';
+import {
+  addCalendarDays,
+  getCurrentNotificationId,
+  refreshReminder,
+  toCalendarDate,
+} from '@holdall/domain';
 import type { NotificationEvent } from '@holdall/services';
 import { selectVaultStatus } from '../app/appSlice';
 import { loadVault } from '../app/launch';
@@ -6,11 +11,16 @@ import { refreshDeviceContext } from '../app/lifecycle';
 import type { AppThunk } from '../store/types';
 import { setPendingNotificationTap } from './notificationsSlice';
 import { selectActiveReminderById } from './reminderSelectors';
+import { readScheduleContext } from './scheduleContext';
 import { completeReminder, snoozeReminder } from './updateReminders';
 
 /** Also runs in a headless process, where nothing else loads the vault. */
-export function handleNotificationEvent({ type, target }: NotificationEvent): AppThunk {
-  return async (dispatch, getState, { clock }) => {
+export function handleNotificationEvent({
+  type,
+  notificationId,
+  target,
+}: NotificationEvent): AppThunk {
+  return async (dispatch, getState, dependencies) => {
     dispatch(refreshDeviceContext());
     if (type === 'open') {
       dispatch(setPendingNotificationTap({ cardId: target?.cardId }));
@@ -19,16 +29,18 @@ export function handleNotificationEvent({ type, target }: NotificationEvent): Ap
     if (selectVaultStatus(getState()) !== 'ready') {
       await dispatch(loadVault());
     }
-    const now = clock.getNow();
-    const reminder = selectActiveReminderById(getState(), target?.reminderId);
-    // A repeated event must not skip the next occurrence of a series.
-    if (!reminder || !isOverdueReminder(reminder, now.toISOString())) {
+    const storedReminder = selectActiveReminderById(getState(), target?.reminderId);
+    if (!storedReminder) {
       return;
     }
-    if (type === 'done') {
+    const reminder = refreshReminder(storedReminder, readScheduleContext(dependencies));
+    // The clock cannot identify the occurrence: iOS delivers at 09:00 in whichever zone it is in.
+    const isCurrentOccurrence = notificationId === getCurrentNotificationId(reminder);
+    if (type === 'done' && isCurrentOccurrence) {
       await dispatch(completeReminder(reminder.id));
-    } else if (type === 'snooze') {
-      await dispatch(snoozeReminder(reminder.id, addCalendarDays(toCalendarDate(now), 1)));
+    } else if (type === 'snooze' && (isCurrentOccurrence || reminder.state === 'fired')) {
+      const tomorrow = addCalendarDays(toCalendarDate(dependencies.clock.getNow()), 1);
+      await dispatch(snoozeReminder(reminder.id, tomorrow));
     }
   };
 }

@@ -152,6 +152,18 @@ describe('at the platform limit', () => {
     expect(listPendingFireTimes(device)).toHaveLength(50);
   });
 
+  it('leaves the delivered overflow notification on display while it refills the slots', async () => {
+    const device = await launchWithReminderCount(144);
+    const { notifier } = device.fakes;
+    device.fakes.killProcess();
+    device.clock.setNow(new Date(2027, 8, 27, 9));
+    createAppStore(device.fakes);
+
+    await notifier.emitEvent('delivered', notifier.listDeliveredNotifications().at(-1));
+
+    expect(await notifier.listNotificationIds()).toContain('overflow@2027-09-27');
+  });
+
   it('gives a distant reminder a slot before the later repeats of another', async () => {
     const device = await launchWithRules([
       { repeat: 'monthly' },

@@ -1,4 +1,4 @@
-import { getCurrentNotificationId, planNotifications, refreshReminder } from '@holdall/domain';
+import { listFiredNotificationIds, planNotifications, refreshReminder } from '@holdall/domain';
 import { createTaskQueue } from '@holdall/storage';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { enterForeground, reportFailure, resetInstallation } from '../app/actions';
@@ -46,12 +46,8 @@ function reconcileNotifications(writeNotifications: NotificationWriter): AppThun
       cardsById: selectCardsById(state),
       locale: selectLocale(state),
     });
-    // A fired reminder's notification is displayed, or about to be: Android's alarms are inexact.
-    const firedIds = reminders
-      .filter((reminder) => reminder.state === 'fired')
-      .map(getCurrentNotificationId);
     writeScheduledFireTimes(dependencies, notifications);
-    await writeNotifications(notifications, firedIds);
+    await writeNotifications(notifications, listFiredNotificationIds(reminders));
   };
 }
 

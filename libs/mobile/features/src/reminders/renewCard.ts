@@ -1,16 +1,21 @@
 import {
   applyAnchorDate,
   applyRenewal,
+  formatFieldInput,
   getReminderRule,
   hasReminderRule,
   isActiveReminder,
   toCardSummary,
+  type CardDraft,
+  type Field,
   type Reminder,
   type ReminderRule,
   type Renewal,
 } from '@holdall/domain';
+import { selectLocale } from '../app/appSlice';
 import { upsertCards } from '../cards/cardsSlice';
-import type { AppThunk } from '../store/types';
+import { selectDraftById, upsertDraft } from '../drafts/draftsSlice';
+import type { AppThunk, RootState } from '../store/types';
 import { selectCanAddReminders } from './reminderSelectors';
 import { setCardReminders } from './remindersSlice';
 import { rescheduleCardReminders } from './rescheduleCardReminders';
@@ -27,6 +32,27 @@ function restartDoneReminders(cardReminders: Reminder[], renewal: Renewal, now: 
     });
 }
 
+/** Edit resumes a stored draft, and saving its old values would undo the renewal. */
+function buildRenewedDraft(
+  state: RootState,
+  cardId: string,
+  renewedFields: Field[],
+): CardDraft | undefined {
+  const draft = selectDraftById(state, cardId);
+  if (!draft) {
+    return undefined;
+  }
+  const fields = draft.fields.map((field) => {
+    const renewedField = renewedFields.find(({ key }) => key === field.key);
+    if (!renewedField) {
+      return field;
+    }
+    const value = formatFieldInput(renewedField, selectLocale(state));
+    return { ...field, value, previousValues: renewedField.previousValues };
+  });
+  return { ...draft, fields };
+}
+
 /**
  * Moves a key date and its reminders to the next term. Reminders that were marked done for the old
  * date start again. Returns the rules of those that the plan's limit blocked.
@@ -36,7 +62,7 @@ export function renewCard(cardId: string, renewal: Renewal): AppThunk<ReminderRu
     const now = clock.getNow();
     const blockedRules: ReminderRule[] = [];
     const saved = await runTransaction(async (repositories) => {
-      const { cardRepository, reminderRepository } = repositories;
+      const { cardRepository, draftRepository, reminderRepository } = repositories;
       const previousCard = await cardRepository.findCard(cardId);
       if (!previousCard) {
         throw new Error(`No card with cardId ${cardId}`);
@@ -47,26 +73,33 @@ export function renewCard(cardId: string, renewal: Renewal): AppThunk<ReminderRu
         updatedAt: now.toISOString(),
       };
       await cardRepository.upsertCard(card);
+
+      const renewedFields = card.fields.filter((field) => !previousCard.fields.includes(field));
+      const draft = buildRenewedDraft(getState(), cardId, renewedFields);
+      if (draft) {
+        await draftRepository.upsertDraft(draft);
+      }
+
       const movedReminders = await rescheduleCardReminders(repositories, {
         previousCard,
         card,
         now,
       });
-      for (const [index, reminder] of restartDoneReminders(
-        movedReminders,
-        renewal,
-        now,
-      ).entries()) {
+      const restartedReminders = restartDoneReminders(movedReminders, renewal, now);
+      for (const [index, reminder] of restartedReminders.entries()) {
         if (selectCanAddReminders(getState(), index + 1)) {
           await reminderRepository.upsertReminder(reminder);
         } else {
           blockedRules.push(getReminderRule(reminder));
         }
       }
-      return { card, reminders: await reminderRepository.listCardReminders(cardId) };
+      return { card, draft, reminders: await reminderRepository.listCardReminders(cardId) };
     });
     dispatch(upsertCards([toCardSummary(saved.card)]));
     dispatch(setCardReminders({ cardId, reminders: saved.reminders }));
+    if (saved.draft) {
+      dispatch(upsertDraft(saved.draft));
+    }
     return blockedRules;
   };
 }

@@ -3,10 +3,12 @@ import {
   completeReminder,
   deleteCard,
   deleteReminder,
+  prepareEditDraft,
   purgeCards,
   renewCard,
   saveCard,
   snoozeReminder,
+  storeDraft,
   undoReminderChange,
 } from '..';
 import { buildDraft, buildKeyDateField } from '../../../../../test/builders';
@@ -89,6 +91,20 @@ it('restarts a done reminder when the date is renewed', async () => {
   await flushPromises();
 
   expect(listPendingFireTimes(device)).toEqual([getMorningInstant('2037-01-15')]);
+});
+
+it('applies a renewal to the stored draft of the card', async () => {
+  const { dispatch, card } = await launchWithReminder();
+  await dispatch(storeDraft(await dispatch(prepareEditDraft(card.id))));
+
+  await dispatch(
+    renewCard(card.id, { fieldKey: 'expiryDate', date: '2037-01-29', number: 'Y5500123' }),
+  );
+
+  expect((await dispatch(prepareEditDraft(card.id))).fields).toMatchObject([
+    { value: 'Y5500123', previousValues: ['X4821907K'] },
+    { value: '29 Jan 2037', previousValues: ['2027-01-29'] },
+  ]);
 });
 
 it('applies a date that was edited before Undo', async () => {

@@ -1,14 +1,16 @@
 import { formatCount, type KeyDateMonth } from '@holdall/domain';
 import { selectKeyDateMonths, useAppSelector } from '@holdall/features';
 import {
+  AppIcon,
   AppText,
   createThemedStyles,
   ListGroup,
   MAX_BAR_FONT_SCALE,
-  RADII,
   SPACING,
+  TOUCH_TARGET_SIZE,
   TouchTarget,
 } from '@holdall/ui';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -53,20 +55,32 @@ function MonthBar({ month, monthIndex, maxDateCount }: MonthBarProps): ReactElem
   );
 }
 
-/** The key dates of the next 12 months. It renders nothing when there are none. */
+/**
+ * The key dates of the next 12 months. It renders nothing when there are none. The bars are
+ * narrower than TOUCH_TARGET_SIZE, so the heading opens the same screen.
+ */
 export function KeyDateChart(): ReactElement | null {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const months = useAppSelector(selectKeyDateMonths);
   const dateCounts = months.map(({ entries }) => entries.length);
   const totalCount = dateCounts.reduce((sum, count) => sum + count, 0);
   if (totalCount === 0) {
     return null;
   }
+  const firstMonthIndex = dateCounts.findIndex((count) => count > 0);
   return (
     <ListGroup>
-      <AppText role="heading" variant="overline" color="secondaryText" style={styles.heading}>
-        {`Next 12 months · ${formatCount(totalCount, 'date')}`}
-      </AppText>
+      <TouchTarget
+        accessibilityHint="Opens the dates month by month"
+        style={styles.heading}
+        onPress={() => navigation.navigate('Month', { monthIndex: firstMonthIndex })}
+      >
+        <AppText variant="overline" color="secondaryText" style={styles.headingText}>
+          {`Next 12 months · ${formatCount(totalCount, 'date')}`}
+        </AppText>
+        <AppIcon icon={ChevronRight} size={18} color="secondaryText" />
+      </TouchTarget>
       <View style={styles.months}>
         {months.map((month, monthIndex) => (
           <MonthBar
@@ -82,14 +96,20 @@ export function KeyDateChart(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
-  months: { flexDirection: 'row', paddingHorizontal: 13, paddingVertical: SPACING.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+  },
+  headingText: { flex: 1 },
+  months: { flexDirection: 'row', paddingHorizontal: 13, paddingBottom: SPACING.xs },
   month: {
     flex: 1,
     justifyContent: 'flex-end',
     gap: SPACING.xs,
-    paddingVertical: 6,
-    borderRadius: RADII.control,
+    paddingBottom: 6,
+    borderRadius: SPACING.xs,
   },
   bar: { marginHorizontal: 3, borderRadius: SPACING.xs, backgroundColor: colors.primaryFill },
   currentBar: { backgroundColor: colors.accentFill },

@@ -35,8 +35,8 @@ export function NotificationBanner(): ReactElement | null {
     return (
       <AlertBanner
         tone="danger"
-        title="Some notifications aren’t set"
-        message="Your reminders are saved, but your phone didn’t accept all of them."
+        title="Notifications not set"
+        message="Your reminders are saved, but some may not arrive."
         action={{ label: 'Try again', onPress: () => dispatch(requestReconciliation()) }}
       />
     );

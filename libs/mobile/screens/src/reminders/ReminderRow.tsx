@@ -2,6 +2,7 @@ import {
   describeKeyDate,
   describeReminder,
   findDateField,
+  findSnoozeRange,
   getCurrentOccurrence,
   getKeyDateBadge,
   isOverdueReminder,
@@ -45,6 +46,7 @@ function OverdueActions({
 }: OverdueActionsProps): ReactElement {
   const navigation = useAppNavigation();
   const { markDone } = useReminderActions(reminder);
+  const canSnooze = findSnoozeRange(reminder, new Date(useAppSelector(selectNow))) !== undefined;
   const { id: reminderId, fieldKey } = reminder;
   const buttonProps = {
     isCompact: true,
@@ -61,13 +63,15 @@ function OverdueActions({
             onPress={() => navigation.navigate('Renew', { cardId: card.id, fieldKey })}
           />
         )}
-        <ActionButton
-          {...buttonProps}
-          label="Snooze"
-          accessibleLabel={`Snooze ${card.title}`}
-          variant="secondary"
-          onPress={() => onOpenSheet({ reminderId, initialView: 'snooze' })}
-        />
+        {canSnooze && (
+          <ActionButton
+            {...buttonProps}
+            label="Snooze"
+            accessibleLabel={`Snooze ${card.title}`}
+            variant="secondary"
+            onPress={() => onOpenSheet({ reminderId, initialView: 'snooze' })}
+          />
+        )}
         <ActionButton
           {...buttonProps}
           label="Done"

@@ -80,13 +80,16 @@ describe('the list', () => {
     expect(listPendingFireTimes(device)).toEqual([getMorningInstant('2027-01-27')]);
   });
 
-  it('opens the cards of a month from the chart', async () => {
-    await openReminders();
+  it.each(['January 2027, 1 date', 'Next 12 months · 1 date'])(
+    'opens the cards of a month from "%s"',
+    async (buttonName) => {
+      await openReminders();
 
-    await pressButton('January 2027, 1 date');
+      await pressButton(buttonName);
 
-    expect(screen.getByHintText('Opens the card')).toHaveTextContent(/^PassportExpires 29 Jan/);
-  });
+      expect(screen.getByHintText('Opens the card')).toHaveTextContent(/^PassportExpires 29 Jan/);
+    },
+  );
 });
 
 describe('with the permission denied', () => {

@@ -2,8 +2,8 @@ import {
   formatCalendarDate,
   formatCompactDate,
   listSnoozeOptions,
-  MAX_CALENDAR_DATE,
   type CalendarDate,
+  type DateContext,
   type Reminder,
   type SnoozeRange,
 } from '@holdall/domain';
@@ -19,6 +19,19 @@ interface SnoozeSheetProps {
   reminder: Reminder;
   range: SnoozeRange;
   onClose: () => void;
+}
+
+function describeLimit(
+  { limitReason, maximumDate }: SnoozeRange,
+  dateContext: DateContext,
+): string | undefined {
+  if (limitReason === undefined) {
+    return undefined;
+  }
+  const dateText = formatCompactDate(maximumDate, dateContext);
+  return limitReason === 'keyDate'
+    ? `No later than the date itself, ${dateText}.`
+    : `No later than ${dateText}, the day before it repeats.`;
 }
 
 export function SnoozeSheet({ reminder, range, onClose }: SnoozeSheetProps): ReactElement {
@@ -37,18 +50,15 @@ export function SnoozeSheet({ reminder, range, onClose }: SnoozeSheetProps): Rea
       <DatePickerSheet
         title={TITLE}
         initialDate={range.minimumDate}
-        {...range}
+        minimumDate={range.minimumDate}
+        maximumDate={range.maximumDate}
         onConfirm={confirmDate}
         onDismiss={() => setIsPickerOpen(false)}
       />
     );
   }
-  const limitText =
-    range.maximumDate === MAX_CALENDAR_DATE
-      ? undefined
-      : `No later than the date itself, ${formatCompactDate(range.maximumDate, dateContext)}.`;
   return (
-    <ModalSheet title={TITLE} message={limitText} onDismiss={onClose}>
+    <ModalSheet title={TITLE} message={describeLimit(range, dateContext)} onDismiss={onClose}>
       <ListGroup>
         {listSnoozeOptions(reminder, now).map(({ label, date }) => (
           <ListItem

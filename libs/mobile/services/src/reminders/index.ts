@@ -6,6 +6,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export interface NotificationEvent {
   /** `open` is a tap on the notification; `snooze` and `done` are its actions. */
   type: 'open' | 'snooze' | 'done' | 'delivered' | 'dismissed';
+  notificationId: string | undefined;
   target: NotificationPayload['target'];
 }
 
