@@ -21,6 +21,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'bench/screens', timeout: 600_000 },
   ],
   webServer: {
     command: `vite build ${viteOptions} && vite preview ${viteOptions} --host 127.0.0.1 --port ${port}`,

@@ -36,9 +36,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}): Promise
   const storage = createStorage(fakes.database);
   await storage.openStorage();
   await storage.runTransaction(async (repositories) => {
-    for (const card of options.cards ?? []) {
-      await repositories.cardRepository.upsertCard(card);
-    }
+    await repositories.cardRepository.upsertCards(options.cards ?? []);
     await options.seedRows?.(repositories);
   });
   if (options.plan === 'plus') {

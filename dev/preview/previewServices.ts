@@ -1,5 +1,5 @@
 import type { Clock, Services, ShareSheet } from '@holdall/services';
-import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import initializeSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { addFakeViews } from '../fakes/fakeViews';
 import { createBrowserBackupServices } from './backup';
@@ -13,6 +13,17 @@ function createPreviewClock(startInstant: string | null): Clock {
     getNow: () => new Date(Date.now() + offset),
     addMinuteListener: (listener) => setInterval(listener, 60_000),
   };
+}
+
+/** Opens the database in localStorage, or a copy in memory of the file at `databaseFileUrl`. */
+async function openConnection(databaseFileUrl: string | null): Promise<Database> {
+  const sqlite = await initializeSqlite();
+  if (databaseFileUrl === null) {
+    return new sqlite.oo1.JsStorageDb('local');
+  }
+  const response = await fetch(databaseFileUrl);
+  sqlite.capi.sqlite3_js_posix_create_file('/vault.sqlite', await response.arrayBuffer());
+  return new sqlite.oo1.DB('/vault.sqlite');
 }
 
 /** Also downloads each shared file. */
@@ -35,9 +46,8 @@ function createDownloadingShareSheet({ shareSheet, fileSystem }: FakeServices): 
 export async function createPreviewServices(
   parameters: URLSearchParams,
 ): Promise<{ fakes: FakeServices; services: Services }> {
-  const sqlite = await initializeSqlite();
   const fakes = createFakeServices({
-    connection: new sqlite.oo1.JsStorageDb('local'),
+    connection: await openConnection(parameters.get('databaseFile')),
     clock: createPreviewClock(parameters.get('now')),
     outcomeValues: Object.fromEntries(parameters),
     keyValueStore: createLocalStorageStore('app:'),
