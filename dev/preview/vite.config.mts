@@ -1,4 +1,4 @@
-import { defineConfig } from 'vite';
+import { defaultClientConditions, defineConfig } from 'vite';
 import { createBackupServerPlugin } from '../backupServer/vitePlugin.mts';
 import { createWorkletsPlugin } from './workletsPlugin.mts';
 
@@ -23,6 +23,8 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    // As in Metro. The carousel's other builds have worklets that this Reanimated cannot observe.
+    conditions: ['react-native', ...defaultClientConditions],
     extensions: EXTENSIONS,
   },
   optimizeDeps: {

@@ -6,8 +6,7 @@ const FRESH_INSTALL = { sample: 'fresh' };
 
 async function continueToPanel(page: Page, title: RegExp) {
   await pressButton(page, 'Continue');
-  // Not by role: the carousel's precompiled browser build never updates a panel's aria-hidden.
-  await expect(page.getByText(title)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 });
 }
 
 async function pickFreePacks(page: Page) {
