@@ -1,3 +1,4 @@
+import { isAsciiText } from '../text/foldText';
 import { parseSearchQuery, type QueryClause } from './searchQuery';
 import { findWordMatches } from './searchTerms';
 import { foldToken, tokenizeText, type Token } from './tokenizeText';
@@ -13,6 +14,10 @@ export type RangesByWord = Map<string, MatchRange[]>;
 
 /** A character with its combining marks: "e" followed by U+0301. */
 const CHARACTER_CLUSTER = /.\p{M}*/gu;
+/** One line without its terminator. */
+const LINE = /.+/g;
+/** What can lie between the tokens of a match in lower-case ASCII: "-" in "sn-4471". */
+const NON_ALPHANUMERIC_RUN = /[^a-z0-9]+/g;
 
 /** Returns the original range of the folded character `offset` after the start of a token. */
 function locateCharacter(tokens: readonly Token[], tokenIndex: number, offset: number): MatchRange {
@@ -43,8 +48,26 @@ function findWordRanges(tokens: readonly Token[], word: string): MatchRange[] {
   }));
 }
 
+function toAlphanumeric(text: string): string {
+  return text.toLowerCase().replace(NON_ALPHANUMERIC_RUN, '');
+}
+
+/**
+ * Replaces the ASCII lines that cannot match any of `words` by spaces, which keeps every offset.
+ * No match crosses a line break, and tokenizing whole scanned texts would dominate a keystroke.
+ */
+function maskUnmatchedLines(text: string, words: string[]): string {
+  const fragments = words.map(toAlphanumeric);
+  return text.replace(LINE, (line) => {
+    const characters = toAlphanumeric(line);
+    const canMatch =
+      !isAsciiText(line) || fragments.some((fragment) => characters.includes(fragment));
+    return canMatch ? line : ' '.repeat(line.length);
+  });
+}
+
 export function findRangesByWord(text: string, clauses: readonly QueryClause[]): RangesByWord {
-  const tokens = tokenizeText(text);
+  const tokens = tokenizeText(maskUnmatchedLines(text, clauses.flat()));
   const rangesByWord: RangesByWord = new Map();
   for (const words of clauses) {
     const joinedRanges = words.length > 1 ? findWordRanges(tokens, words.join('')) : [];
