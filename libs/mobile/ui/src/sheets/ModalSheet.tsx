@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -10,6 +10,7 @@ import { useAnnouncement } from '../feedback/useAnnouncement';
 import { createThemedStyles } from '../theme/appTheme';
 import { GUTTER, MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/dimensions';
 import { useSheetRegistration } from './SheetHost';
+import { SheetScrollView } from './SheetScrollView';
 import { useSheetAnimation } from './useSheetAnimation';
 
 export interface ModalSheetProps {
@@ -73,14 +74,8 @@ function SheetView({ title, message, children, footer, onDismiss }: ModalSheetPr
               </AppText>
             </View>
           </GestureDetector>
-          <ScrollView
-            tabIndex={0}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              message === undefined && styles.contentWithoutMessage,
-            ]}
+          <SheetScrollView
+            contentStyle={[styles.content, message === undefined && styles.contentWithoutMessage]}
           >
             {message !== undefined && (
               <AppText variant="small" color="secondaryText">
@@ -88,7 +83,7 @@ function SheetView({ title, message, children, footer, onDismiss }: ModalSheetPr
               </AppText>
             )}
             {children}
-          </ScrollView>
+          </SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
