@@ -58,6 +58,7 @@ defineScreenshot('editor-invalid', {}, async (page) => {
   await enterText(page, 'Purchase date', '4/1/27');
   await enterText(page, 'Total', '449.9999');
   await enterText(page, 'Return by', '1/1/27');
+  await page.getByRole('button', { name: 'Return by: +14 days' }).scrollIntoViewIfNeeded();
 });
 
 defineScreenshot('editor-save-failed', {}, async (page) => {

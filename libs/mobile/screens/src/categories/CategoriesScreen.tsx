@@ -67,10 +67,7 @@ export function CategoriesScreen(): ReactElement {
     <ScreenLayout>
       <ScreenHeader variant="collapsing" title="Categories" leading={<BackAction />} />
       <ScreenScrollView>
-        <LargeTitle
-          title="Categories"
-          subtitle="Add your own for anything the built-in ones don’t cover."
-        />
+        <LargeTitle title="Categories" subtitle="Add your own, like Work or Pets." />
         {customCategories.length > 0 && (
           <TitledSection title="Yours">
             <ListGroup>

@@ -11,7 +11,7 @@ export function RecentCards(): ReactElement {
       <SearchNotice
         icon={Search}
         title="Nothing to search yet"
-        message="Tap Add to save a card. You can then find it by any name, number, note or scanned word."
+        message="Tap Add to save a card, then find it here by any word or number."
       />
     );
   }

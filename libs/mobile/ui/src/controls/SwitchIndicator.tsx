@@ -14,18 +14,27 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   }));
   return (
     <View aria-hidden style={[styles.track, isOn && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, positionStyle]} />
+      <Animated.View style={[styles.thumb, isOn && styles.activeThumb, positionStyle]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
-    width: 51,
+    width: 52,
     padding: 2,
+    borderWidth: 2,
+    borderRadius: RADII.round,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.subtleFill,
+  },
+  activeTrack: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
+  thumb: {
+    width: 16,
+    height: 16,
+    margin: 4,
     borderRadius: RADII.round,
     backgroundColor: colors.controlOutline,
   },
-  activeTrack: { backgroundColor: colors.primaryFill },
-  thumb: { width: 27, height: 27, borderRadius: RADII.round, backgroundColor: colors.surface },
+  activeThumb: { width: 24, height: 24, margin: 0, backgroundColor: colors.surface },
 }));
