@@ -3,12 +3,14 @@ import type { FakeContext } from '../core';
 import { createFakeBackupServer, type FakeBackupServer } from './fakeBackupServer';
 import { createFakeIdentityProvider } from './fakeIdentityProvider';
 import { createFakeKeychain } from './fakeKeychain';
+import { createFakeScreenTimeout, type FakeScreenTimeout } from './fakeScreenTimeout';
 import { createFakeZipArchiver } from './fakeZipArchiver';
 import { createFakeZipPicker, type FakeZipPicker } from './fakeZipPicker';
 import { portableCryptography } from './portableCryptography';
 
 export interface FakeBackupServices extends BackupServices {
   backupHttpClient: FakeBackupServer;
+  screenTimeout: FakeScreenTimeout;
   zipPicker: FakeZipPicker;
 }
 
@@ -24,6 +26,7 @@ export function createFakeBackupServices(context: FakeContext): FakeBackupServic
     cryptography: portableCryptography,
     identityProvider: createFakeIdentityProvider(context),
     keychain: createFakeKeychain(context),
+    screenTimeout: createFakeScreenTimeout(),
     zipArchiver: createFakeZipArchiver(context.fileSystem),
     zipPicker: createFakeZipPicker(context.fileSystem),
   };

@@ -14,6 +14,19 @@ export interface ZipEntry {
   size: number;
 }
 
+/** Checks a new ZIP: when storage runs low, the system deletes staged files from the cache. */
+export function assertCompleteZip(entries: ZipEntry[], expectedEntries: ZipEntry[]): void {
+  const sizesByPath = new Map(entries.map(({ path, size }) => [path, size]));
+  for (const { path, size } of expectedEntries) {
+    if (sizesByPath.get(path) !== size) {
+      throw new BackupError(
+        'diskFull',
+        `ZIP entry "${path}" has size ${sizesByPath.get(path)}; expected ${size}`,
+      );
+    }
+  }
+}
+
 /** Checks the directory of an untrusted ZIP, before anything is extracted. */
 export function assertValidZipEntries(entries: ZipEntry[]): void {
   if (!entries.some(({ path }) => path === 'manifest.json')) {

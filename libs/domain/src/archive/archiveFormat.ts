@@ -44,13 +44,16 @@ const manifestSchema = z.object({
   settings: settingsSchema,
 });
 
-const cardsSchema = z.array(
-  cardSchema.omit({ deletedAt: true }).extend({
+const cardsSchema = z.array(z.looseObject({ id: z.string() }));
+
+const cardEntrySchema = cardSchema
+  .omit({ deletedAt: true })
+  .extend({
     attachments: z.array(
       attachmentSchema.extend({ localPath: z.string().regex(ATTACHMENT_ENTRY_PATH) }),
     ),
-  }),
-);
+  })
+  .refine(({ fields }) => !hasDuplicate(fields, 'key'));
 
 const remindersSchema = z.array(reminderSchema);
 
@@ -104,6 +107,15 @@ function decodeDocument<Value>(bytes: Uint8Array, schema: z.ZodType<Value>): Val
   }
 }
 
+/** The error has the `cardId`, so that a failed backup can name the card. */
+function parseCardEntry(entry: { id: string }): z.infer<typeof cardEntrySchema> {
+  const { data, error } = cardEntrySchema.safeParse(entry);
+  if (error) {
+    throw new BackupError('damaged', 'A card is invalid', { cardId: entry.id, cause: error });
+  }
+  return data;
+}
+
 function assertSupportedFormat(manifestBytes: Uint8Array): void {
   const { data, error } = formatSchema.safeParse(decodeDocument(manifestBytes, z.unknown()));
   if (error) {
@@ -117,35 +129,25 @@ function assertSupportedFormat(manifestBytes: Uint8Array): void {
   }
 }
 
-function assertUnique(propertyName: string, values: string[]): void {
-  if (new Set(values).size !== values.length) {
-    throw new BackupError('damaged', `The archive has a duplicate ${propertyName}`);
+function hasDuplicate<Item>(items: Item[], propertyName: keyof Item): boolean {
+  return new Set(items.map((item) => item[propertyName])).size !== items.length;
+}
+
+function assertUnique<Item>(
+  typeName: string,
+  items: Item[],
+  propertyName: keyof Item & string,
+): void {
+  if (hasDuplicate(items, propertyName)) {
+    throw new BackupError('damaged', `The archive has a duplicate ${typeName}.${propertyName}`);
   }
 }
 
 function assertValidReferences({ cards, attachments, reminders }: VaultContent): void {
-  assertUnique(
-    'card.id',
-    cards.map(({ id }) => id),
-  );
-  assertUnique(
-    'reminder.id',
-    reminders.map(({ id }) => id),
-  );
-  assertUnique(
-    'attachment.id',
-    attachments.map(({ id }) => id),
-  );
-  assertUnique(
-    'attachment.localPath',
-    attachments.map(({ localPath }) => localPath),
-  );
-  for (const card of cards) {
-    assertUnique(
-      'field.key',
-      card.fields.map(({ key }) => key),
-    );
-  }
+  assertUnique('card', cards, 'id');
+  assertUnique('reminder', reminders, 'id');
+  assertUnique('attachment', attachments, 'id');
+  assertUnique('attachment', attachments, 'localPath');
   const cardIds = new Set(cards.map(({ id }) => id));
   const orphan = [...attachments, ...reminders].find(({ cardId }) => !cardIds.has(cardId));
   if (orphan) {
@@ -160,10 +162,13 @@ export async function decodeArchive(
   const manifestBytes = await readDocument('manifest.json');
   assertSupportedFormat(manifestBytes);
   const manifest = decodeDocument(manifestBytes, manifestSchema);
-  const categoryIds = [...BUILT_IN_CATEGORIES, ...manifest.customCategories].map(({ id }) => id);
-  assertUnique('category.id', categoryIds);
+  const categories = [...BUILT_IN_CATEGORIES, ...manifest.customCategories];
+  assertUnique('category', categories, 'id');
+  const categoryIds = categories.map(({ id }) => id);
 
-  const cardEntries = decodeDocument(await readDocument('cards.json'), cardsSchema);
+  const cardEntries = decodeDocument(await readDocument('cards.json'), cardsSchema).map(
+    parseCardEntry,
+  );
   const archive = {
     ...manifest,
     cards: cardEntries.map(({ attachments, ...card }) =>

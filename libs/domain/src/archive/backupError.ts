@@ -34,7 +34,7 @@ const TRANSIENT_REASONS: readonly BackupFailureReason[] = [
 
 export interface BackupFailure {
   reason: BackupFailureReason;
-  /** Set with `attachmentUnreadable`. */
+  /** The card that is invalid, or whose attachment is unreadable. */
   cardId?: string;
 }
 

@@ -16,7 +16,7 @@ export interface BackupRecord {
   bytes: number;
   state: 'running' | 'ok' | 'failed';
   error?: BackupFailureReason;
-  /** The card whose attachment was unreadable. */
+  /** The card that caused `error`. */
   errorCardId?: string;
 }
 

@@ -1,5 +1,12 @@
-import { MILLISECONDS_PER_DAY } from '../dates/calendarDate';
+import {
+  countDaysBetween,
+  MILLISECONDS_PER_DAY,
+  toCalendarDate,
+  type CalendarDate,
+} from '../dates/calendarDate';
 import type { BackupRecord } from './backupRecord';
+
+const MAX_RECENT_BACKUP_AGE_DAYS = 7;
 
 interface LaunchConditions {
   latestRecord: BackupRecord | undefined;
@@ -26,6 +33,11 @@ export function getLaunchBackupAction({
     ? Math.abs(now.getTime() - Date.parse(latestRecord.startedAt))
     : Infinity;
   return canRunAutomatically && elapsedMs >= MILLISECONDS_PER_DAY ? 'backUpIfChanged' : 'none';
+}
+
+export function isRecentBackup(createdAt: string, today: CalendarDate): boolean {
+  const ageDays = countDaysBetween(toCalendarDate(new Date(createdAt)), today);
+  return ageDays <= MAX_RECENT_BACKUP_AGE_DAYS;
 }
 
 export function hasLostMostCards(cardCount: number, backedUpCardCount: number): boolean {

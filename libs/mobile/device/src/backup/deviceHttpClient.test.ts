@@ -52,6 +52,16 @@ it('cancels the native upload on abort', () => {
   expect(task.cancel).toHaveBeenCalled();
 });
 
+it('lifts the library’s one-hour deadline for a download', () => {
+  jest.mocked(fs.downloadFile).mockReturnValue({ jobId: 7, promise: new Promise(() => undefined) });
+
+  void client.downloadFile(buildRequest());
+
+  expect(fs.downloadFile).toHaveBeenLastCalledWith(
+    expect.objectContaining({ backgroundTimeout: 86_400_000 }),
+  );
+});
+
 it('stops the native download on abort', () => {
   jest.mocked(fs.downloadFile).mockReturnValue({ jobId: 7, promise: new Promise(() => undefined) });
   const controller = new AbortController();

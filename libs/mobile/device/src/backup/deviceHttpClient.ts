@@ -5,6 +5,8 @@ import { sendJsonRequest } from './sendJsonRequest';
 
 const PROGRESS_INTERVAL_MS = 250;
 const CONNECTION_TIMEOUT_MS = 15_000;
+/** iOS applies `backgroundTimeout` to every download, and 2 GB can exceed its default of an hour. */
+const DOWNLOAD_DEADLINE_MS = 24 * 60 * 60 * 1000;
 
 export function createDeviceHttpClient(serverUrl: string): HttpClient {
   return {
@@ -32,6 +34,7 @@ export function createDeviceHttpClient(serverUrl: string): HttpClient {
         headers,
         cacheable: false,
         connectionTimeout: CONNECTION_TIMEOUT_MS,
+        backgroundTimeout: DOWNLOAD_DEADLINE_MS,
         progressInterval: PROGRESS_INTERVAL_MS,
         progress: ({ bytesWritten }) => onProgress(bytesWritten),
       });

@@ -23,10 +23,21 @@ const ITEM_OPTIONS = {
   },
 } satisfies Record<SecretName, SetOptions>;
 
+// When Android loses a Keystore key, the library generates another, and every later read of the
+// item fails with this message. The error has no code of its own.
+const LOST_KEYSTORE_KEY_MESSAGE = 'Authentication tag verification failed';
+
 export const deviceKeychain: Keychain = {
   async getSecret(name) {
-    const credentials = await getGenericPassword(ITEM_OPTIONS[name]);
-    return credentials ? credentials.password : undefined;
+    try {
+      const credentials = await getGenericPassword(ITEM_OPTIONS[name]);
+      return credentials ? credentials.password : undefined;
+    } catch (error) {
+      if (String(error).includes(LOST_KEYSTORE_KEY_MESSAGE)) {
+        return undefined;
+      }
+      throw error;
+    }
   },
   async setSecret(name, value) {
     const options = { ...ITEM_OPTIONS[name], storage: STORAGE_TYPE.AES_GCM_NO_AUTH };

@@ -1,5 +1,6 @@
 import type { BackupServices } from '@holdall/services';
 import { Platform } from 'react-native';
+import NativeScreenTimeout from '../specs/NativeScreenTimeout';
 import { appleIdentityProvider } from './appleIdentityProvider';
 import { createDeviceConnectivity } from './deviceConnectivity';
 import { deviceCryptography } from './deviceCryptography';
@@ -28,6 +29,7 @@ export function createBackupServices({
         ? createGoogleIdentityProvider(googleWebClientId)
         : appleIdentityProvider,
     keychain: deviceKeychain,
+    screenTimeout: NativeScreenTimeout,
     zipArchiver: deviceZipArchiver,
     zipPicker: deviceZipPicker,
   };

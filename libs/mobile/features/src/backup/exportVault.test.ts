@@ -113,6 +113,17 @@ it('opens no share sheet after it is cancelled', async () => {
   expect([result.status, fakes.shareSheet.sharedFiles]).toEqual(['cancelled', []]);
 });
 
+it('rejects instead of sharing a ZIP that lacks an attachment', async () => {
+  const { store, fakes } = await launchVault(COMPLETE_VAULT);
+  const { createZip } = fakes.zipArchiver;
+  fakes.zipArchiver.createZip = async (directory, zipPath) => {
+    await fakes.fileSystem.deletePath(`${directory}/attachments`);
+    await createZip(directory, zipPath);
+  };
+
+  await expect(store.dispatch(exportVault())).rejects.toThrow('expected 300');
+});
+
 it('rejects on a full disk instead of omitting attachments', async () => {
   const { store, fakes } = await launchVault(COMPLETE_VAULT);
   fakes.outcomes.setOutcome('fileSystem', 'full');

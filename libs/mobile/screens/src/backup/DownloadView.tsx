@@ -22,7 +22,7 @@ export function DownloadView({ download }: { download: BackupDownload }): ReactE
       <EmptyView
         illustration={<CloudIllustration icon={CloudDownload} />}
         title="Opening your backup…"
-        message="Holdall downloads and checks it before anything changes."
+        message="Keep Holdall open. It checks the backup before anything changes."
       >
         <ProgressTrack percent={percent} label="Download progress" />
         <ActionButton label="Cancel" variant="text" onPress={cancelDownload} />

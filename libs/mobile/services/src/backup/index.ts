@@ -22,10 +22,15 @@ export interface Connectivity {
   getConnectionType(): Promise<ConnectionType>;
 }
 
+export interface ScreenTimeout {
+  /** While the timeout is disabled, the screen stays on as long as the app is in the foreground. */
+  setTimeoutDisabled(isDisabled: boolean): void;
+}
+
 export type SecretName = 'sessionToken' | 'recoveryKey';
 
 export interface Keychain {
-  /** Resolves undefined only when the item does not exist. A locked keychain rejects. */
+  /** Resolves undefined only when the item is missing or permanently unreadable. A locked keychain rejects. */
   getSecret(name: SecretName): Promise<string | undefined>;
   setSecret(name: SecretName, value: string): Promise<void>;
   deleteSecret(name: SecretName): Promise<void>;
@@ -46,6 +51,7 @@ export interface BackupServices {
   cryptography: Cryptography;
   identityProvider: IdentityProvider;
   keychain: Keychain;
+  screenTimeout: ScreenTimeout;
   zipArchiver: ZipArchiver;
   zipPicker: ZipPicker;
 }

@@ -80,6 +80,9 @@ async function replaceRows(
   }
   for (const attachment of attachments) {
     await attachmentRepository.upsertAttachment(attachment);
+    if (attachment.recognizedText === undefined) {
+      await attachmentRepository.scheduleRecognition(attachment.id);
+    }
   }
   await attachmentRepository.clearFileDeletions(attachments);
   await packRepository.setPackChoices(records);

@@ -1,4 +1,5 @@
 import {
+  assertCompleteZip,
   assertValidZipEntries,
   ATTACHMENTS_DIRECTORY,
   BackupError,
@@ -83,19 +84,23 @@ export function writeArchive(
           directory,
           options,
         );
-        const documents = encodeArchive({
-          createdAt: clock.getNow().toISOString(),
-          ...vault,
-          attachments: vault.attachments.filter(
-            (attachment) => !omittedAttachments.includes(attachment),
-          ),
-        });
+        const attachments = vault.attachments.filter(
+          (attachment) => !omittedAttachments.includes(attachment),
+        );
+        const createdAt = clock.getNow().toISOString();
+        const documents = encodeArchive({ createdAt, ...vault, attachments });
         for (const [name, bytes] of Object.entries(documents)) {
           await fileSystem.writeBytes(`${directory}/${name}`, bytes);
         }
         await zipArchiver.createZip(directory, options.zipPath);
+
+        const entries = await zipArchiver.listEntries(options.zipPath);
+        assertCompleteZip(entries, [
+          ...Object.entries(documents).map(([path, bytes]) => ({ path, size: bytes.length })),
+          ...attachments.map(({ localPath, bytes }) => ({ path: localPath, size: bytes })),
+        ]);
         if (options.isStrict) {
-          assertValidZipEntries(await zipArchiver.listEntries(options.zipPath));
+          assertValidZipEntries(entries);
           await decodeArchive(async (name) => documents[name]);
         }
         return omittedAttachments;

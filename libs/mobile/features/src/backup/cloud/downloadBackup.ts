@@ -4,6 +4,7 @@ import { hashFile, tryDecryptFile } from '../archive/fileEncryption';
 import { createCancellationError, throwIfAborted } from '../backupResult';
 import { createSubtaskOptions, type TaskOptions } from '../taskProgress';
 import { downloadBackupFile } from './backupApi';
+import { runWithoutScreenTimeout } from './screenTimeout';
 import { callWithSignIn } from './session';
 
 export interface DownloadOptions extends TaskOptions {
@@ -42,9 +43,11 @@ export function downloadBackup(
     }
 
     await dispatch(
-      callWithSignIn(
-        (context) => downloadBackupFile(context, backup, encryptedPath),
-        createSubtaskOptions(options, 0, 0.8),
+      runWithoutScreenTimeout(
+        callWithSignIn(
+          (context) => downloadBackupFile(context, backup, encryptedPath),
+          createSubtaskOptions(options, 0, 0.8),
+        ),
       ),
     );
     // Without this check, damage to the header would look like a wrong key.

@@ -14,7 +14,7 @@ import {
 } from '../../../../../../test/backup/backupDevice';
 import { buildScan, COMPLETE_VAULT } from '../../../../../../test/backup/completeVault';
 import { buildCard, buildDraft } from '../../../../../../test/builders';
-import type { TestStore } from '../../../../../../test/testDevice';
+import { relaunchStore, type TestStore } from '../../../../../../test/testDevice';
 import { saveCard } from '../../cards/saveCard';
 import { selectDraftById, storeDraft } from '../../drafts';
 import { completeBackupSetup } from './backupSetup';
@@ -93,6 +93,33 @@ it('discards the draft of a replaced card, and keeps that of a new card', async 
 
   expect(selectDraftById(newPhone.store.getState(), LOCAL_CARD.id)).toBeUndefined();
   expect(selectDraftById(newPhone.store.getState(), newDraft.id)).toEqual(newDraft);
+});
+
+it('recognises an attachment that was backed up before its text was read', async () => {
+  const sourcePhone = await launchBackedUpVault({
+    cards: [LOCAL_CARD],
+    attachments: [buildScan(LOCAL_CARD, { kind: 'text', mime: 'text/plain', bytes: 0 })],
+  });
+  const targetPhone = await launchSecondPhone(sourcePhone);
+  await restoreFromServer(targetPhone);
+
+  const { attachments } = await readStoredVault(await relaunchStore(targetPhone));
+
+  expect(attachments[0].recognizedText).toBe('');
+});
+
+it('keeps the screen on for the download, but not for the key prompt', async () => {
+  const states = new Map();
+
+  await restoreFromServer(newPhone, {
+    onProgress: () => states.set('download', newPhone.fakes.screenTimeout.isDisabled),
+    async requestRecoveryKey() {
+      states.set('prompt', newPhone.fakes.screenTimeout.isDisabled);
+      return undefined;
+    },
+  });
+
+  expect(Object.fromEntries(states)).toEqual({ download: true, prompt: false });
 });
 
 it('uses the key in the keychain without asking', async () => {

@@ -11,9 +11,10 @@ import {
   RECOVERY_KEY,
 } from '../../../../../../test/backup/backupDevice';
 import { COMPLETE_VAULT, KAYAK } from '../../../../../../test/backup/completeVault';
-import { buildCards } from '../../../../../../test/builders';
+import { buildCards, buildDraft } from '../../../../../../test/builders';
 import { flushPromises, type TestStore } from '../../../../../../test/testDevice';
 import { purgeCards } from '../../cards/purgeCards';
+import { saveCard } from '../../cards/saveCard';
 import { deleteAllData } from '../../privacy/deleteAllData';
 import { completeBackupSetup, deleteCloudBackups } from './backupSetup';
 import { selectBackupFailure, selectBackupPercent, selectBackupSetup } from './backupSlice';
@@ -163,6 +164,52 @@ it('uploads no archive that a restore would refuse', async () => {
   await startBackup();
 
   expect(listServerBackups(app)).toHaveLength(1);
+});
+
+it('names a card that a restore would refuse', async () => {
+  const fields = [KAYAK.fields[0], KAYAK.fields[0]];
+  const { store } = await launchBackedUpVault({ cards: [{ ...KAYAK, fields }] });
+
+  expect(selectBackupFailure(store.getState())).toEqual({ reason: 'damaged', cardId: KAYAK.id });
+});
+
+it('uploads nothing when the system evicts a staged attachment from the cache', async () => {
+  const { createZip } = app.fakes.zipArchiver;
+  app.fakes.zipArchiver.createZip = async (directory, zipPath) => {
+    await app.fakes.fileSystem.deletePath(`${directory}/attachments`);
+    await createZip(directory, zipPath);
+  };
+
+  const outcome = await app.store.dispatch(backUpNow());
+
+  expect(outcome).toBe('failed');
+  expect(listServerBackups(app)).toHaveLength(1);
+});
+
+it('succeeds when the user removes an attachment during the backup', async () => {
+  const { copyFile } = app.fakes.fileSystem;
+  jest.spyOn(app.fakes.fileSystem, 'copyFile').mockImplementationOnce(async (...paths) => {
+    await app.store.dispatch(saveCard(buildDraft({ id: KAYAK.id, attachments: [] })));
+    await copyFile(...paths);
+  });
+
+  expect(await app.store.dispatch(backUpNow())).toBe('backedUp');
+});
+
+it('keeps the screen on while it uploads', async () => {
+  app.fakes.outcomes.setOutcome('backupServer', 'slow');
+
+  await startBackup();
+
+  expect(app.fakes.screenTimeout.isDisabled).toBe(true);
+});
+
+it('restores the screen timeout after a failure', async () => {
+  app.fakes.outcomes.setOutcome('backupServer', 'unavailable');
+
+  await startBackup();
+
+  expect(app.fakes.screenTimeout.isDisabled).toBe(false);
 });
 
 it('keeps the last backup time when the server answers 201 but stores fewer bytes', async () => {

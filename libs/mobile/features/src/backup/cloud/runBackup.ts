@@ -9,6 +9,7 @@ import { selectPlan } from '../../plus/entitlementSlice';
 import type { AppThunk, Dependencies } from '../../store/types';
 import { catchBackupFailure, type BackupResult } from '../backupResult';
 import { setBackupStatus, type BackupQuestion } from './backupSlice';
+import { runWithoutScreenTimeout } from './screenTimeout';
 import { uploadVault, type UploadOptions, type UploadOutcome } from './uploadVault';
 
 export type BackupOutcome =
@@ -106,8 +107,9 @@ export function runBackup(trigger: BackupTrigger, options: UploadOptions): AppTh
   };
 }
 
+/** Only a backup that the user asked for delays the phone's own lock. */
 export function backUpNow({ isCardLossConfirmed = false } = {}): AppThunk<BackupOutcome> {
-  return runBackup('manual', { isInteractive: true, isCardLossConfirmed });
+  return runWithoutScreenTimeout(runBackup('manual', { isInteractive: true, isCardLossConfirmed }));
 }
 
 /** Records a backup that the user asked for but that failed while it was being set up. */

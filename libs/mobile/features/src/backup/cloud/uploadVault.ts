@@ -2,6 +2,7 @@ import {
   BackupError,
   hasLostMostCards,
   MAX_BACKUP_BYTES,
+  toBackupFailure,
   type CloudBackup,
   type VaultContent,
 } from '@holdall/domain';
@@ -89,17 +90,48 @@ function encryptAndUpload(
     );
 }
 
-/** Uploads the vault, unless that could displace a backup that the user still needs. */
-export function uploadVault(
-  { isInteractive, isCardLossConfirmed }: UploadOptions,
+function uploadSnapshot(
+  recoveryKey: string,
+  options: UploadOptions,
   task: TaskOptions,
 ): AppThunk<UploadOutcome> {
-  return async (dispatch, getState, { clock, connectivity, keychain }) => {
+  return async (dispatch, getState, { clock }) => {
+    // Read first, so that an edit between the two reads counts as a change.
+    const fingerprint = await dispatch(readVaultFingerprint());
+    const vault = await dispatch(readVaultContent());
+    const cardCount = vault.cards.length;
+    const backedUpCardCount = selectBackupSetup(getState()).lastBackup?.cardCount ?? 0;
+    if (!options.isCardLossConfirmed && hasLostMostCards(cardCount, backedUpCardCount)) {
+      return { status: 'confirmationRequired', question: 'mostCardsMissing' };
+    }
+    assertWithinSizeLimit(vault.attachments.reduce((sum, { bytes }) => sum + bytes, 0));
+
+    try {
+      const bytes = await dispatch(encryptAndUpload(vault, recoveryKey, task));
+      const createdAt = clock.getNow().toISOString();
+      dispatch(updateBackupSetup({ lastBackup: { createdAt, cardCount, fingerprint } }));
+      return { status: 'uploaded', bytes };
+    } catch (error) {
+      // An edit during the backup can delete a file that the snapshot names.
+      const isSnapshotStale =
+        toBackupFailure(error).reason === 'attachmentUnreadable' &&
+        (await dispatch(readVaultFingerprint())) !== fingerprint;
+      if (isSnapshotStale) {
+        return dispatch(uploadSnapshot(recoveryKey, options, task));
+      }
+      throw error;
+    }
+  };
+}
+
+/** Uploads the vault, unless that could displace a backup that the user still needs. */
+export function uploadVault(options: UploadOptions, task: TaskOptions): AppThunk<UploadOutcome> {
+  return async (dispatch, getState, { connectivity, keychain }) => {
     await assertOnline(connectivity);
     const setup = selectBackupSetup(getState());
     const recoveryKey = setup.isSetUp ? await keychain.getSecret('recoveryKey') : undefined;
     if (recoveryKey === undefined) {
-      if (isInteractive) {
+      if (options.isInteractive) {
         return { status: 'setupRequired' };
       }
       throw new BackupError(
@@ -108,25 +140,12 @@ export function uploadVault(
       );
     }
 
-    const callApi = isInteractive ? callWithSignIn : callWithSession;
+    const callApi = options.isInteractive ? callWithSignIn : callWithSession;
     const latestBackup = await dispatch(callApi(fetchLatestBackup, task));
     if (latestBackup && isFromOtherInstallation(latestBackup, setup)) {
       return { status: 'confirmationRequired', question: 'otherInstallation' };
     }
     dispatch(updateBackupSetup({ knownBackupId: latestBackup?.id }));
-
-    // Read first, so that an edit between the two reads counts as a change.
-    const fingerprint = await dispatch(readVaultFingerprint());
-    const vault = await dispatch(readVaultContent());
-    const cardCount = vault.cards.length;
-    if (!isCardLossConfirmed && hasLostMostCards(cardCount, setup.lastBackup?.cardCount ?? 0)) {
-      return { status: 'confirmationRequired', question: 'mostCardsMissing' };
-    }
-    assertWithinSizeLimit(vault.attachments.reduce((sum, { bytes }) => sum + bytes, 0));
-
-    const bytes = await dispatch(encryptAndUpload(vault, recoveryKey, task));
-    const createdAt = clock.getNow().toISOString();
-    dispatch(updateBackupSetup({ lastBackup: { createdAt, cardCount, fingerprint } }));
-    return { status: 'uploaded', bytes };
+    return dispatch(uploadSnapshot(recoveryKey, options, task));
   };
 }

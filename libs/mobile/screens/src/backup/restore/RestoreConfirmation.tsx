@@ -32,12 +32,15 @@ export function RestoreConfirmation({
           title="Restore this backup?"
           message={`Made ${formatInstant(createdAt, dateContext)}, with ${contents}.`}
         />
-        {isDestructive && (
+        {localCardCount > 0 && (
           <AlertBanner
             tone="warning"
             title={`It replaces the ${formatCount(localCardCount, 'card')} on this phone`}
             message="Recently deleted is emptied too."
           />
+        )}
+        {localCardCount === 0 && hasDeletedCards && (
+          <AlertBanner tone="warning" message="It empties Recently deleted on this phone." />
         )}
       </ScreenScrollView>
       <ScreenFooter>

@@ -22,7 +22,9 @@ function describeFailure(
   { cardTitle, isSetUp }: { cardTitle?: string; isSetUp: boolean },
 ): string {
   if (cardTitle !== undefined) {
-    return `An attachment on “${cardTitle}” can’t be read. Remove or replace it, then back up again.`;
+    return failure.reason === 'attachmentUnreadable'
+      ? `An attachment on “${cardTitle}” can’t be read. Remove or replace it, then back up again.`
+      : `“${cardTitle}” has a damaged detail. Edit or delete that card, then back up again.`;
   }
   const message = FAILURE_MESSAGES[failure.reason];
   if (failure.reason === 'notSignedIn' || failure.reason === 'unauthorized') {

@@ -29,20 +29,14 @@ import { useUpgradeRequest } from '../../plus/useUpgradeRequest';
 const ICON_SIZE = 40;
 const BACKUP_ICON = <CategoryIcon icon={CloudUpload} tint="teal" size={ICON_SIZE} />;
 
-function BackupProgressItem({
-  percent,
-  subtitle,
-}: {
-  percent: number;
-  subtitle: string;
-}): ReactElement {
+function BackupProgressItem({ percent }: { percent: number }): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <>
       <ListItem
         leading={BACKUP_ICON}
         title={`Backing up… ${percent}%`}
-        subtitle={subtitle}
+        subtitle="Keep Holdall open"
         action={
           <ActionButton
             label="Cancel"
@@ -93,7 +87,7 @@ export function BackupStatusItem({ isLocked }: { isLocked: boolean }): ReactElem
   );
 
   if (percent !== undefined) {
-    return <BackupProgressItem percent={percent} subtitle={subtitle} />;
+    return <BackupProgressItem percent={percent} />;
   }
   return (
     <>
