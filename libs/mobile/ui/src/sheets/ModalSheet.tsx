@@ -47,7 +47,7 @@ function SheetView({ title, message, children, footer, onDismiss }: ModalSheetPr
       role="dialog"
       aria-modal
       aria-label={title}
-      style={StyleSheet.absoluteFill}
+      style={styles.dialog}
       onAccessibilityEscape={animateDismissal}
     >
       <Animated.View style={[styles.backdrop, backdropStyle]}>
@@ -102,6 +102,8 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // axe-core ranks any positive zIndex, such as a sortable tile's, above a sheet without one.
+  dialog: { ...StyleSheet.absoluteFill, zIndex: 100 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
