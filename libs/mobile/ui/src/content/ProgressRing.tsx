@@ -1,9 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { useAppTheme } from '../theme/appTheme';
 import { DURATIONS } from '../theme/dimensions';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -64,9 +66,13 @@ export function ProgressRing({
           )}
         </Svg>
       </View>
-      <AppText variant={textVariant} font="bold" color="panelText" allowFontScaling={false}>
-        {percent}%
-      </AppText>
+      {percent === 100 ? (
+        <AppIcon icon={Check} size={diameter / 2.5} color="panelText" />
+      ) : (
+        <AppText variant={textVariant} font="bold" color="panelText" allowFontScaling={false}>
+          {percent}%
+        </AppText>
+      )}
     </View>
   );
 }
