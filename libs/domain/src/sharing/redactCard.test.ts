@@ -71,6 +71,25 @@ describe('a repeated value', () => {
     expect(redactNotes(notes, buildSerialField(value))).toBe(expectedNotes);
   });
 
+  it.each(['QP7710452 (main driver)', 'AB1234567, QP7710452', 'S/N:QP7710452'])(
+    'replaces the code inside %j',
+    (value) => {
+      expect(redactNotes('Quote qp 771-0452', buildSerialField(value))).toBe('Quote [omitted]');
+    },
+  );
+
+  it('keeps the words and short numbers of a value', () => {
+    const field = buildSerialField('QP7710452 (main driver, 2027)');
+
+    expect(redactNotes('Add a driver in 2027', field)).toBe('Add a driver in 2027');
+  });
+
+  it('keeps a key date that has the digits of a PIN', () => {
+    const card = buildCard({ fields: [buildSerialField('0129'), buildKeyDateField('2027-01-29')] });
+
+    expect(redactCard(card).fields).toMatchObject([{ value: '2027-01-29', isKeyDate: true }]);
+  });
+
   it('keeps a value of three letters and digits', () => {
     expect(redactNotes('Flat A-12', buildSerialField('A-12'))).toBe('Flat A-12');
   });
@@ -138,6 +157,11 @@ describe('a repeated amount', () => {
     ['129999.00', '₹1,29,999', '₹[omitted]'],
     ['499.00', 'Paid 499 in cash', 'Paid [omitted] in cash'],
     ['9.99', '9,99 a month', '[omitted] a month'],
+    ['12.50', '12€50', '[omitted]'],
+    ['12000', '１２，０００円', '[omitted]円'],
+    ['12000', 'Paid ¥12,000.', 'Paid ¥[omitted].'],
+    ['1299.50', '١٬٢٩٩٫٥٠', '[omitted]'],
+    ['499.00', 'Oven,2,499.00,4', 'Oven,2,[omitted],4'],
     ['12.00', '£12 or 12 EUR for 12 months', '£[omitted] or [omitted] EUR for 12 months'],
   ])('replaces %s in %j', (amount, notes, expectedNotes) => {
     expect(redactNotes(notes, buildPriceField(amount))).toBe(expectedNotes);
@@ -147,8 +171,17 @@ describe('a repeated amount', () => {
     expect(redactNotes(notes, buildPriceField('499.00'))).toBe(notes);
   });
 
+  it.each(['1400 spin', 'Opens at 14:00', '0800 140 0200', '14,000 miles'])(
+    'keeps %j beside a price of 14.00',
+    (notes) => {
+      expect(redactNotes(notes, buildPriceField('14.00'))).toBe(notes);
+    },
+  );
+
   it('keeps a key date whose year has the digits of the price', () => {
-    const card = buildCard({ fields: [buildPriceField('20.27'), buildKeyDateField('2027-01-29')] });
+    const card = buildCard({
+      fields: [buildPriceField('2027.00'), buildKeyDateField('2027-01-29')],
+    });
 
     expect(redactCard(card).fields).toMatchObject([{ value: '2027-01-29', isKeyDate: true }]);
   });

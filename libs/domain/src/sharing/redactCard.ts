@@ -17,10 +17,10 @@ export interface RedactedCard {
 
 function redactField({ options, previousValues, ...field }: Field, values: SensitiveValues): Field {
   const label = redactText(field.label, values);
-  // A date never states an amount: a price of 20.27 must not remove the dates in 2027.
+  // A date can only repeat a date: a PIN or price of 2027 must not remove the dates in 2027.
   const value = redactText(
     field.value,
-    field.type === 'date' ? { ...values, amounts: [] } : values,
+    field.type === 'date' ? { dates: values.dates, literals: [], amounts: [] } : values,
   );
   const hasStoredFormat = field.type === 'date' || field.type === 'money';
   if (hasStoredFormat && value !== field.value) {

@@ -9,6 +9,12 @@ import { toLiteral } from './toLiteral';
 
 /** A shorter value, such as the size "32", occurs in unrelated text too often. */
 const MIN_LITERAL_LENGTH = 4;
+/** A shorter part of a value, such as a year or a group of four digits, identifies nothing. */
+const MIN_CODE_LENGTH = 6;
+/** The spaces and brackets in "QP7710452 (main driver)". */
+const PART_SEPARATOR = /[\s,;:()]+/;
+/** "7" */
+const DIGIT = /\d/;
 
 /** The current and previous values of a card's sensitive fields, in the forms that are matched. */
 export interface SensitiveValues {
@@ -23,10 +29,19 @@ function listValues(fields: Field[]): string[] {
     .filter((value) => value !== '');
 }
 
+/** "S/N: QP7710452" gives "snqp7710452", and its code "qp7710452". */
+function listLiterals(value: string): string[] {
+  const codes = value
+    .split(PART_SEPARATOR)
+    .map(toLiteral)
+    .filter((part) => part.length >= MIN_CODE_LENGTH && DIGIT.test(part));
+  return [toLiteral(value), ...codes].filter((literal) => literal.length >= MIN_LITERAL_LENGTH);
+}
+
 export function collectSensitiveValues(sensitiveFields: Field[]): SensitiveValues {
   const texts = listValues(sensitiveFields.filter((field) => field.type !== 'money'));
   return {
-    literals: texts.map(toLiteral),
+    literals: texts.flatMap(listLiterals),
     // A text field can hold a date of birth too.
     dates: texts.flatMap(listDateReadings),
     amounts: listValues(sensitiveFields.filter((field) => field.type === 'money')),
@@ -41,9 +56,7 @@ export function redactText(text: string, values: SensitiveValues): string {
     textLiteral.includes(String(parseInt(amount, 10))),
   );
   const dates = values.dates.filter((date) => textLiteral.includes(date.slice(2, 4)));
-  const literals = [...values.literals, ...amounts.map(toLiteral)].filter(
-    (literal) => literal.length >= MIN_LITERAL_LENGTH && textLiteral.includes(literal),
-  );
+  const literals = values.literals.filter((literal) => textLiteral.includes(literal));
   return omitRanges(text, [
     ...findLiteralRanges(text, literals),
     ...findDateRanges(text, dates),
