@@ -23,6 +23,7 @@ interface FakeErrorMonitor extends ErrorMonitor {
 
 interface FakeNativeWindow extends NativeWindow {
   appearance: Settings['appearance'];
+  areContentScreensHidden: boolean;
   dismissalCount: number;
 }
 
@@ -77,9 +78,13 @@ function createFakeErrorMonitor({ addProcessExitListener }: FakeContext): FakeEr
 function createFakeNativeWindow(): FakeNativeWindow {
   return {
     appearance: 'system',
+    areContentScreensHidden: false,
     dismissalCount: 0,
     setAppearance(appearance) {
       this.appearance = appearance;
+    },
+    setContentScreensHidden(isHidden) {
+      this.areContentScreensHidden = isHidden;
     },
     async dismissContentScreens() {
       this.dismissalCount += 1;

@@ -26,6 +26,7 @@ export function createPrivacyServices(): PrivacyServices {
     nativeWindow: {
       setAppearance: (appearance) =>
         Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+      setContentScreensHidden: (isHidden) => NativeScreenPrivacy?.setContentScreensHidden(isHidden),
       dismissContentScreens,
     },
   };

@@ -1,6 +1,7 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export interface Spec extends TurboModule {
+  setContentScreensHidden(isHidden: boolean): void;
   dismissContentScreens(): void;
 }
 

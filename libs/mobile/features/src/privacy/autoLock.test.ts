@@ -121,6 +121,33 @@ it('closes the document viewer and share sheet when it locks', async () => {
   expect(app.fakes.nativeWindow.dismissalCount).toBe(1);
 });
 
+it('hides the document viewer and share sheet in the background', async () => {
+  const app = await launchWithLock(5);
+
+  app.fakes.appLifecycle.setState('background');
+
+  expect(app.fakes.nativeWindow.areContentScreensHidden).toBe(true);
+});
+
+it('shows the document viewer and share sheet again before the timeout', async () => {
+  const app = await launchWithLock(5);
+
+  await leaveAndReturn(app, 299);
+
+  expect(app.fakes.nativeWindow).toMatchObject({
+    areContentScreensHidden: false,
+    dismissalCount: 0,
+  });
+});
+
+it('keeps the document viewer and share sheet hidden after the timeout', async () => {
+  const app = await launchWithLock(5);
+
+  await leaveAndReturn(app, 300);
+
+  expect(app.fakes.nativeWindow.areContentScreensHidden).toBe(true);
+});
+
 it('prompts on return without a tap', async () => {
   const app = await launchWithLock(0);
 

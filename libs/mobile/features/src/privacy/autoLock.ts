@@ -8,6 +8,7 @@ import {
   PERSISTED_APP_LOCK,
   selectAppLock,
   selectIsAppLocked,
+  selectIsAppLockEnabled,
   setLockSettings,
   setLockStatus,
 } from './appLockSlice';
@@ -86,11 +87,14 @@ export function startAutoLock({
     effect: async ({ payload: lifecycleState }) => {
       if (lifecycleState === 'background') {
         currentPeriod ??= describeBackgroundPeriod(getState(), platform, clock.getNow());
+        // A native screen would otherwise show on return until the timeout is evaluated.
+        nativeWindow.setContentScreensHidden(selectIsAppLockEnabled(getState()));
         dispatch(lockIfTimedOut(currentPeriod));
       } else if (lifecycleState === 'active' && currentPeriod) {
         const endedPeriod = currentPeriod;
         currentPeriod = undefined;
         dispatch(lockIfTimedOut(endedPeriod));
+        nativeWindow.setContentScreensHidden(selectIsAppLocked(getState()));
         if (!endedPeriod.isCausedByUnlockPrompt) {
           await dispatch(handleAppOpened());
         }

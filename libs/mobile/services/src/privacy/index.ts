@@ -18,6 +18,8 @@ export interface DeviceAuthenticator {
 export interface NativeWindow {
   /** Sets the colour scheme of the keyboard, system sheets and the app switcher cover. */
   setAppearance(appearance: Settings['appearance']): void;
+  /** Hides an open document viewer or share sheet without closing it. iOS only. */
+  setContentScreensHidden(isHidden: boolean): void;
   /**
    * Closes the native screens that would show vault content above the lock screen: the document
    * viewer and share sheet on iOS, and the date picker on Android.
