@@ -29,7 +29,7 @@ export const PRIVACY_SECTIONS: { title: string; tint: TintName; topics: PrivacyT
         text: {
           ios: 'They’re protected by your iPhone’s own encryption. They’re also part of your own iCloud or computer backup of this phone, so they move with you to a new one.',
           android:
-            'They’re protected by your phone’s own encryption. They aren’t in Android’s cloud backup, but they do move in a phone-to-phone transfer.',
+            'They’re protected by your phone’s own encryption. They aren’t in Android’s cloud backup, but from Android 9 they do move in a phone-to-phone transfer.',
         },
       },
       {
@@ -40,7 +40,7 @@ export const PRIVACY_SECTIONS: { title: string; tint: TintName; topics: PrivacyT
       {
         icon: Bell,
         title: 'Outside the app',
-        text: 'Notifications, the widget and phone search show titles, even with app lock on, but never sensitive fields, notes or scanned text. The app switcher shows nothing.',
+        text: 'Notifications, the widget and phone search can show titles, dates and other details, but never sensitive fields, notes or scanned text. App lock doesn’t hide the titles or dates. The app switcher shows nothing.',
       },
       {
         icon: Copy,
