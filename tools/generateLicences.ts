@@ -3,10 +3,12 @@ import { existsSync, readdirSync, readFileSync, realpathSync, writeFileSync } fr
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { NATIVE_LIBRARIES, type NativeLibrary } from './licences/nativeLibraries';
 
 const APP_DIRECTORY = realpathSync('apps/mobile');
 const FONT_DIRECTORY = join(APP_DIRECTORY, 'assets/fonts');
 const FONT_LICENCE_SUFFIX = '-OFL.txt';
+const LICENCE_TEXT_DIRECTORY = 'tools/licences';
 const OUTPUT_PATH = 'libs/mobile/screens/src/settings/about.generated.json';
 
 /** Compilers and Node-only code that libraries declare as dependencies: "@babel/traverse". */
@@ -33,6 +35,7 @@ interface LicenceNotice {
   name: string;
   licence: string;
   text: string;
+  platform?: NativeLibrary['platform'];
 }
 
 function readManifest(directory: string): PackageManifest {
@@ -98,10 +101,16 @@ function readPackageNotice(directory: string): LicenceNotice {
   return { name: manifest.name, licence: manifest.license, text };
 }
 
+function readNativeNotice({ copyright, ...library }: NativeLibrary): LicenceNotice {
+  const terms = readParagraphs(join(LICENCE_TEXT_DIRECTORY, `${library.licence}.txt`));
+  return { ...library, text: copyright === undefined ? terms : `${copyright}\n\n${terms}` };
+}
+
 function listLibraryNotices(): LicenceNotice[] {
   const notices = listPackageDirectories()
     .filter((directory) => !readManifest(directory).name.startsWith('@holdall/'))
-    .map(readPackageNotice);
+    .map(readPackageNotice)
+    .concat(NATIVE_LIBRARIES.map(readNativeNotice));
   const noticesByName = new Map(notices.map((notice) => [notice.name, notice]));
   return [...noticesByName.values()].sort((left, right) =>
     left.name.localeCompare(right.name, 'en'),

@@ -8,17 +8,13 @@ import {
   SPACING,
   StatusBadge,
 } from '@holdall/ui';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../common/services';
 import { BackAction } from '../navigation/BackAction';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-// `npm run licences` writes this file.
 import about from './about.generated.json';
-
-const LICENCE_SECTIONS = [
-  { title: 'Typefaces', items: about.fonts },
-  { title: 'Open-source software', items: about.libraries, count: about.libraries.length },
-];
+import { listLicenceSections } from './licenceSections';
 
 function AboutHeader(): ReactElement {
   return (
@@ -37,12 +33,14 @@ function AboutHeader(): ReactElement {
 
 export function AboutScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { platform } = useServices();
+  const sections = useMemo(() => listLicenceSections(platform), [platform]);
   return (
     <ScreenLayout>
       <ScreenHeader variant="collapsing" title="About" leading={<BackAction />} />
       <GroupedList
         header={<AboutHeader />}
-        sections={LICENCE_SECTIONS}
+        sections={sections}
         getItemKey={(notice) => notice.name}
         renderItem={(notice) => (
           <ListItem

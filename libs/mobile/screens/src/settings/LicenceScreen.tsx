@@ -10,10 +10,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackAction } from '../navigation/BackAction';
+import type { LicenceNotice } from './licenceSections';
 
-type LicenceScreenProps = StaticScreenProps<{ name: string; licence: string; text: string }>;
-
-export function LicenceScreen({ route }: LicenceScreenProps): ReactElement {
+export function LicenceScreen({ route }: StaticScreenProps<LicenceNotice>): ReactElement {
   const { name, licence, text } = route.params;
   return (
     <ScreenLayout>
