@@ -49,6 +49,17 @@ it('keeps the previous backup when an upload is interrupted', async () => {
   expect(await client.downloadText('/backups/latest')).toBe('previous');
 });
 
+it('logs no error for an upload that the client cancelled', async () => {
+  const client = await signInClient(server);
+  const upload = await uploadFirstHalf(client);
+
+  await once(upload.destroy(), 'error');
+  await waitUntilObjectCount(0);
+  await client.uploadArchive('next');
+
+  expect(server.logLines.join()).not.toContain('request failed');
+});
+
 it('discards an upload that finishes after its owner deleted their backups', async () => {
   const client = await signInClient(server);
   const upload = await uploadFirstHalf(client);

@@ -20,7 +20,8 @@ export function handleErrors(logger: Logger): ErrorRequestHandler {
   // eslint-disable-next-line @typescript-eslint/no-unused-vars
   return (error, request, response, _next) => {
     const { code, statusCode } = toHttpError(error);
-    if (code === 'internalError') {
+    // `request.errored` is an upload that the client cancelled, which the request log records.
+    if (code === 'internalError' && error !== request.errored) {
       logError(logger, 'request failed', error);
     }
     if (response.headersSent) {
