@@ -8,6 +8,8 @@ const backupSetupSchema = z.object({
   /** The user has confirmed a recovery key, or restored with one. */
   isSetUp: z.boolean(),
   isAutomatic: z.boolean(),
+  /** This installation has passed the platform's sign-in. */
+  hasSignedIn: z.boolean().optional(),
   /** The backup that this installation last uploaded or restored, or agreed to supersede. */
   knownBackupId: z.string().optional(),
   /** Identifies an upload that the server stored but whose response never arrived. */

@@ -128,6 +128,13 @@ it('uses the key in the keychain without asking', async () => {
   expect(result.ok).toBe(true);
 });
 
+it('requires a sign-in after a reinstallation that kept the keychain', async () => {
+  Object.assign(newPhone.fakes.keychain, oldPhone.fakes.keychain);
+  newPhone.fakes.outcomes.setOutcome('signIn', 'cancelled');
+
+  expect(await restoreFromServer(newPhone)).toMatchObject({ ok: false, reason: 'notSignedIn' });
+});
+
 it('asks again after a wrong key, and stores only the right one', async () => {
   const requestRecoveryKey = jest
     .fn()

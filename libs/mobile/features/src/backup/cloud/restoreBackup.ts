@@ -16,7 +16,7 @@ import { completeBackupSetup } from './backupSetup';
 import { updateBackupSetup } from './backupSlice';
 import { downloadBackup, type DownloadOptions } from './downloadBackup';
 import { cancelBackup } from './runBackup';
-import { callWithSession, callWithSignIn } from './session';
+import { callWithSession, callWithSignIn, findSessionToken } from './session';
 
 export interface BackupSummary {
   createdAt: string;
@@ -38,10 +38,10 @@ export function listCloudBackups(): AppThunk<BackupResult<CloudBackup[]>> {
 
 /** Shows no prompt. After a failure, listCloudBackups signs in or returns the cause. */
 export function listBackupsIfSignedIn(): AppThunk<CloudBackup[] | undefined> {
-  return async (dispatch, _getState, { keychain }) => {
+  return async (dispatch) => {
     const result = await dispatch(
       catchBackupFailure('signIn', async () => {
-        const isSignedIn = (await keychain.getSecret('sessionToken')) !== undefined;
+        const isSignedIn = (await dispatch(findSessionToken())) !== undefined;
         return isSignedIn ? dispatch(callWithSession(fetchBackupList)) : undefined;
       }),
     );

@@ -5,6 +5,7 @@ import { runSystemInteraction } from '../../app/lifecycle';
 import type { AppThunk } from '../../store/types';
 import type { TaskOptions } from '../taskProgress';
 import { createSession, deleteSession, type ApiContext } from './backupApi';
+import { selectBackupSetup, updateBackupSetup } from './backupSlice';
 
 type ApiCall<Result> = (context: ApiContext) => Promise<Result>;
 
@@ -34,7 +35,17 @@ function signIn(options: TaskOptions): AppThunk {
       { provider: identityProvider.name, idToken, nonce },
     );
     await keychain.setSecret('sessionToken', token);
+    dispatch(updateBackupSetup({ hasSignedIn: true }));
   };
+}
+
+/**
+ * Ignores the token of an earlier installation. iOS keeps it and the recovery key after the app is
+ * deleted, so reinstalling and restoring would otherwise bypass the app lock.
+ */
+export function findSessionToken(): AppThunk<string | undefined> {
+  return async (_dispatch, getState, { keychain }) =>
+    selectBackupSetup(getState()).hasSignedIn ? keychain.getSecret('sessionToken') : undefined;
 }
 
 /** Runs `call` with the stored session token, and shows no prompt. A 401 deletes the token. */
@@ -42,11 +53,11 @@ export function callWithSession<Result>(
   call: ApiCall<Result>,
   options: TaskOptions = {},
 ): AppThunk<Result> {
-  return async (_dispatch, _getState, { backupHttpClient, connectivity, keychain }) => {
+  return async (dispatch, _getState, { backupHttpClient, connectivity, keychain }) => {
     await assertOnline(connectivity);
-    const token = await keychain.getSecret('sessionToken');
+    const token = await dispatch(findSessionToken());
     if (token === undefined) {
-      throw new BackupError('notSignedIn', 'The keychain has no sessionToken');
+      throw new BackupError('notSignedIn', 'This installation has no sessionToken');
     }
     try {
       return await call({ ...options, httpClient: backupHttpClient, token });

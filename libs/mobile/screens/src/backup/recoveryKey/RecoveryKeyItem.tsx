@@ -38,7 +38,7 @@ export function RecoveryKeyItem(): ReactElement {
       {recoveryKey !== undefined && (
         <ModalSheet
           title="Your recovery key"
-          message="You need it to restore on a new phone. Keep a copy somewhere other than this one."
+          message="You need it to restore on a new phone. Keep a copy in a password manager or on paper."
           footer={<ActionButton label="Done" onPress={hideKey} />}
           onDismiss={hideKey}
         >
