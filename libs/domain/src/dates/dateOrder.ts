@@ -1,23 +1,19 @@
+import { findRegion } from '../text/findRegion';
+
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
-// Constructing an Intl formatter crosses into native code on Hermes.
-const dateOrderCache = new Map<string, DateOrder>();
+const MONTH_FIRST_REGIONS = new Set('AS FM GU MH MP PA PH PR PW UM US VI'.split(' '));
+const YEAR_FIRST_REGIONS = new Set('CA CN HU IR JP KP KR LT MN SE TW'.split(' '));
+const DEFAULT_REGIONS = new Map(Object.entries({ en: 'US', ja: 'JP', ko: 'KR', zh: 'CN' }));
 
-function detectDateOrder(locale: string): DateOrder {
-  const formatter = new Intl.DateTimeFormat(locale, {
-    calendar: 'gregory',
-    numberingSystem: 'latn',
-  });
-  const sample = formatter.format(new Date(2033, 10, 22, 12));
-  if (sample.indexOf('33') < sample.indexOf('11')) {
-    return 'yearFirst';
-  }
-  return sample.indexOf('11') < sample.indexOf('22') ? 'monthFirst' : 'dayFirst';
-}
-
-/** Returns the component order of a numeric date in the BCP 47 `locale`. */
+/**
+ * Returns the component order of a numeric date in the region of `locale`. Intl is no help: it
+ * ignores the region of a pair that it has no data for, such as en-GR.
+ */
 export function getDateOrder(locale: string): DateOrder {
-  const dateOrder = dateOrderCache.get(locale) ?? detectDateOrder(locale);
-  dateOrderCache.set(locale, dateOrder);
-  return dateOrder;
+  const region = findRegion(locale) ?? DEFAULT_REGIONS.get(locale) ?? '';
+  if (MONTH_FIRST_REGIONS.has(region)) {
+    return 'monthFirst';
+  }
+  return YEAR_FIRST_REGIONS.has(region) ? 'yearFirst' : 'dayFirst';
 }

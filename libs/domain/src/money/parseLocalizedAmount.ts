@@ -23,8 +23,8 @@ const FORMAT_CHARACTER = /\p{Cf}/gu;
 const NON_DIGIT_AFFIX = /^\D+|\D+$/g;
 /** The marked form of "12€50" and "12 euros 50". */
 const CURRENCY_BEFORE_CENTS = /(\d) ?¤ ?(\d\d)$/;
-/** A dash that stands for zero cents: "12,-". */
-const ZERO_CENTS_SUFFIX = /[.,:][-–—]{1,2}$/;
+/** A dash that stands for zero cents: "12,-", "500/-". */
+const ZERO_CENTS_SUFFIX = /[.,:/][-–—]{1,2}$/;
 /** "-5", "5-" or "(5)". */
 const NEGATIVE_AMOUNT = /^[-−–]\s*[\d.,]|\d[-−]$|^\([\d., ]+\)$/;
 /** Digits and separators only: "1'299.50". */
