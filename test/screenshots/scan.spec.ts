@@ -59,7 +59,7 @@ defineReviewScreenshot('scan-retake', 'receipt', async (page) => {
 defineReviewScreenshot('scan-save-failed', 'receipt', async (page) => {
   await setOutcome(page, 'database', 'full');
   await pressButton(page, 'Save card');
-  await page.getByText('Not saved').waitFor();
+  await page.getByText('Not saved', { exact: true }).waitFor();
 });
 
 defineReviewScreenshot('scan-match', 'policy', async (page) => {

@@ -106,6 +106,13 @@ export function toggleReviewItem(review: ScanReview, fieldKey: string): ScanRevi
   return { ...review, items };
 }
 
+export function excludeLowConfidenceItems(review: ScanReview): ScanReview {
+  const items = review.items.map((item) =>
+    item.isLowConfidence ? { ...item, isIncluded: false } : item,
+  );
+  return { ...review, items };
+}
+
 function shiftDerivedDate(item: ReviewItem, dayCount: number): ReviewItem {
   const value = addCalendarDays(item.field.value, dayCount);
   return calendarDateSchema.safeParse(value).success

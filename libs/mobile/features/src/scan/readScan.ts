@@ -23,7 +23,7 @@ interface DocumentContent {
   problem?: ScanProblem;
 }
 
-/** A document under review. Its only trace on disk is the draft file of `attachment`. */
+/** A document under review. */
 export interface Scan extends DocumentContent {
   attachment: Attachment;
   review: ScanReview;

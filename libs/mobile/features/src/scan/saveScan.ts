@@ -1,16 +1,19 @@
 import {
   createBlankDraft,
+  excludeLowConfidenceItems,
   formatFieldInput,
   getReviewTitle,
   getTemplate,
   listReviewedFields,
   mergeScannedFields,
+  toCardDraft,
   type Attachment,
   type CardDraft,
 } from '@holdall/domain';
 import { reportFailure } from '../app/actions';
 import { selectLocale } from '../app/appSlice';
 import { copyAttachment } from '../capture/draftAttachments';
+import { enqueueCardWrite } from '../cards/cardWriteQueue';
 import { loadCardDetails } from '../cards/loadCardDetails';
 import { saveCard, type SaveCardResult } from '../cards/saveCard';
 import { selectDraftById } from '../drafts/draftsSlice';
@@ -21,14 +24,27 @@ import type { Scan } from './readScan';
 /** `addedToDraft`: the updated card has unsaved edits, which the user finishes in the editor. */
 export type SaveScanResult = SaveCardResult | 'addedToDraft';
 
-function addCard({ attachment, review }: Scan): AppThunk<SaveCardResult> {
-  return saveCard({
+/** Field values are in the stored format. */
+function buildNewCard({ attachment, review }: Scan): CardDraft {
+  return {
     ...createBlankDraft(attachment.cardId),
     title: getReviewTitle(review),
     categoryId: getTemplate(review.typeId).categoryId,
     templateId: review.typeId,
     fields: listReviewedFields(review),
     attachments: [attachment],
+  };
+}
+
+/**
+ * Stores a scan under review as a draft, so that it survives the process being killed. The editor
+ * has no Check marker, so low-confidence values stay empty. Never rejects.
+ */
+export function storeScanDraft(scan: Scan): AppThunk {
+  return enqueueCardWrite(async (dispatch, getState) => {
+    const card = buildNewCard({ ...scan, review: excludeLowConfidenceItems(scan.review) });
+    const draft = toCardDraft(card, card.attachments, selectLocale(getState()));
+    await dispatch(storeDraft(draft)).catch((error) => dispatch(reportFailure('saveDraft', error)));
   });
 }
 
@@ -79,7 +95,7 @@ function updateStoredDraft(
 export function saveScan(scan: Scan, updatedCardId?: string): AppThunk<SaveScanResult> {
   return async (dispatch, getState) => {
     if (updatedCardId === undefined) {
-      return dispatch(addCard(scan));
+      return dispatch(saveCard(buildNewCard(scan)));
     }
     // saveCard deletes the card's stored draft, which would lose its edits.
     const storedDraft = selectDraftById(getState(), updatedCardId);

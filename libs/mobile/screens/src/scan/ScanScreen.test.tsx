@@ -4,6 +4,7 @@ import {
   prepareEditDraft,
   selectActiveCards,
   selectActiveReminders,
+  selectDrafts,
   storeDraft,
   type AppStore,
 } from '@holdall/features';
@@ -26,6 +27,7 @@ import {
   openTab,
   pressButton,
   pressElement,
+  relaunchApp,
   renderApp,
   runAndSettle,
 } from '../../../../../test/renderApp';
@@ -53,6 +55,10 @@ async function importDocument(file: ReturnType<typeof buildTextFile>) {
 
 function getSavedValue(store: AppStore, fieldKey: string) {
   return selectActiveCards(store.getState())[0]?.fields.find(({ key }) => key === fieldKey)?.value;
+}
+
+function getDraftValue(store: AppStore, fieldKey: string) {
+  return selectDrafts(store.getState())[0]?.fields.find(({ key }) => key === fieldKey)?.value;
 }
 
 describe('review', () => {
@@ -157,6 +163,52 @@ describe('review', () => {
     await pressButton('Retake');
 
     expect(screen.getByText('Discard this scan?')).toBeOnTheScreen();
+  });
+});
+
+describe('after the process is killed', () => {
+  it('offers the scan as a draft', async () => {
+    await relaunchApp(await scanDocument('receipt'));
+
+    await pressButton(/^Northway Sports receipt/);
+
+    expect(screen.getByDisplayValue('90.50')).toBeOnTheScreen();
+  });
+
+  it('keeps the photo', async () => {
+    const { fakes } = await relaunchApp(await scanDocument('receipt'));
+
+    expect(fakes.fileSystem.listFilePaths()).toContainEqual(expect.stringMatching(/\.jpg$/));
+  });
+
+  it('keeps a correction', async () => {
+    const app = await scanDocument('receipt');
+    await pressButton('Edit Total');
+    await enterText('Total', '95.50');
+    await pressButton('Confirm');
+
+    const { store } = await relaunchApp(app);
+
+    expect(getDraftValue(store, 'total')).toBe('95.50');
+  });
+
+  it('leaves a value that was still marked Check empty', async () => {
+    const { store } = await relaunchApp(await scanDocument('receipt'));
+
+    expect(getDraftValue(store, 'returnDate')).toBe('');
+  });
+
+  it.each([
+    ['Save card', []],
+    ['Retake', []],
+    ['Update card', [buildCard({ fields: [buildSerialField('X5530218C')] })]],
+  ])('has no draft of a scan that ended with %s', async (buttonName, cards) => {
+    const app = await scanDocument('passport', { cards });
+    await pressButton(buttonName);
+
+    const { store } = await relaunchApp(app);
+
+    expect(selectDrafts(store.getState())).toEqual([]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { createUnrecognizedDraft } from '@holdall/domain';
-import { discardScanFiles, useAppDispatch, type Scan } from '@holdall/features';
+import { discardScanFiles, storeScanDraft, useAppDispatch, type Scan } from '@holdall/features';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ScanCamera } from './ScanCamera';
@@ -20,10 +20,13 @@ export function ScanScreen(): ReactElement {
   }
 
   function showScan(nextScan: Scan): void {
-    if (nextScan.problem === undefined && nextScan.review.typeId === 'detail') {
+    if (nextScan.problem) {
+      setScan(nextScan);
+    } else if (nextScan.review.typeId === 'detail') {
       openEditor(nextScan);
     } else {
       setScan(nextScan);
+      void dispatch(storeScanDraft(nextScan));
     }
   }
 

@@ -1,6 +1,7 @@
 import {
   selectDraftById,
   selectScanPlan,
+  storeScanDraft,
   useAppSelector,
   useAppStore,
   type Scan,
@@ -50,6 +51,14 @@ export function SingleScanReview({ initialScan, onRetake }: SingleScanReviewProp
     },
   );
 
+  function changeScan(nextScan: Scan): void {
+    // The save deletes the draft, and a later change would store it again.
+    if (!isSaving) {
+      setScan(nextScan);
+      void store.dispatch(storeScanDraft(nextScan));
+    }
+  }
+
   function requestRetake(): void {
     if (isSaving) {
       return;
@@ -68,7 +77,7 @@ export function SingleScanReview({ initialScan, onRetake }: SingleScanReviewProp
         title="Check the details"
         leading={<HeaderAction label="Retake" onPress={requestRetake} />}
       />
-      <ReviewBody scan={scan} onChange={setScan} />
+      <ReviewBody scan={scan} onChange={changeScan} />
       <ReviewFooter
         label={plan.updatedCard ? 'Update card' : 'Save card'}
         saveFailure={saveFailure}
