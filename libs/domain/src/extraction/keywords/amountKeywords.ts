@@ -90,18 +90,18 @@ export const CASH_LABEL = compileKeywords({
   en: 'cash, cash tend, tend, tender, paid, total paid, amount paid, payment, received',
   de: 'bar, bargeld, gegeben, bezahlt',
   fr: 'espèces, reçu, payé, règlement',
-  es: 'efectivo, entregado, entrega, pagado',
+  es: 'efectivo, entregado, entrega, pagado, su pago',
   it: 'contanti, contante, pagato, pagamento',
   nl: 'contant, kontant, betaald, ontvangen',
 });
 
 export const PAYMENT_CARD_LABEL = compileKeywords({
   en: 'card, credit, debit, contactless, eftpos',
-  de: 'karte, girocard, ec',
-  fr: 'carte, cb',
+  de: 'karte, girocard, ec, bankomat, twint',
+  fr: 'carte, cb, interac',
   es: 'tarjeta',
   it: 'carta, bancomat, elettronico',
-  nl: 'pin, pinnen, bankpas',
+  nl: 'pin, pinnen, bankpas, bancontact',
   any: 'visa, master, maestro, amex, american express',
 });
 
@@ -109,7 +109,7 @@ export const CHANGE_LABEL = compileKeywords({
   en: 'change, chng, cg',
   de: 'rückgeld, zurück, wechselgeld',
   fr: 'rendu, monnaie',
-  es: 'cambio, vuelto, a devolver',
+  es: 'cambio, vuelto, a devolver, devolución',
   it: 'resto',
   nl: 'wisselgeld, terug',
 });

@@ -2,20 +2,20 @@ import { compileKeywords, compileWholeWords } from './compileKeywords';
 
 export const LEGAL_FORM = compileKeywords({
   en: 'ltd, limited, llc, llp, inc, plc, corp, corporation, pty, pte, pvt, enterprise, trading',
-  de: 'gmbh, ag, kg, ohg, e.k.',
-  fr: 'sarl, sas, eurl, s.a.',
+  de: 'gmbh, ag, kg, ohg, e.k., e.u., ug, gbr',
+  fr: 'sarl, sas, s.a.s, sasu, eurl, s.a.',
   es: 's.l., s.a., s.l.u.',
-  it: 's r l, s.p.a, snc, s.n.c',
+  it: 's r l, s.p.a, spa, snc, s.n.c',
   nl: 'b.v., bv, n.v., vof',
-  any: 'sdn bhd, sdn, bhd, berhad, s/b, a/s, sp. z o.o., ltda',
+  any: 'sdn bhd, sdn, bhd, berhad, s/b, a/s, sp. z o.o., ltda, lda, s.r.o, aps, oy',
 });
 
 /** Text in front of the name: "Welcome to". */
 export const NAME_INTRODUCTION = compileKeywords({
-  en: `welcome to, thank you for shopping at, thanks for shopping at, thank you for choosing,
-    thank you for visiting, thank you for dining at, sold by, seller:, supplier:`,
+  en: `welcome to, for shopping at, for shopping with, for choosing, for visiting, for dining at,
+    for ordering from, receipt from, sold by, seller:, supplier:`,
   de: 'willkommen bei, willkommen im, ihren einkauf bei, verkauft von',
-  fr: 'bienvenue chez, vendu par',
+  fr: 'bienvenue chez, bienvenue à, bienvenue au, vendu par',
   es: 'bienvenido a, bienvenidos a, vendido por',
   it: 'benvenuti da, benvenuti al, venduto da',
   nl: 'welkom bij, verkocht door',
@@ -25,22 +25,43 @@ export const NAME_INTRODUCTION = compileKeywords({
 export const BOILERPLATE = compileKeywords({
   en: `receipt, invoice, cash bill, cash sale, guest check, confirmation, welcome, thank, duplicate,
     reprint, customer, cashier, tel, phone:, fax, survey, feedback, chance to, please, for shopping,
-    number, reg no, co no, co reg, company no, vat, gst, abn, return, refund`,
+    number, reg no, co no, co reg, company no, vat, gst, abn, return, refund,
+    original for, date of, date due, due date`,
   de: 'rechnung, quittung, kassenbon, beleg, willkommen, danke, vielen dank, datum, öffnungszeiten',
-  fr: 'facture, bienvenue, merci de, caisse, serveur, caissier, sur place',
-  es: 'factura, recibo, bienvenido, gracias, fecha, cif, nif',
+  fr: 'facture, ticket de caisse, bienvenue, merci de, caisse, serveur, caissier, sur place',
+  es: 'factura, boleta, recibo, bienvenido, gracias, fecha, cif, nif',
   it: 'fattura, scontrino, ricevuta, documento commerciale, benvenut, grazie, p.iva',
-  nl: 'factuur, kassabon, welkom, bedankt, pagina',
+  nl: 'factuur, kassabon, kasticket, welkom, bedankt, pagina',
 });
 
 /** Words that are a title or a label on their own, but also occur in names: "Copy Corner". */
 export const HEADING_LABEL = compileWholeWords({
-  en: 'bill, sale, cash, copy, order, check, table, server, store, date, page, phone',
+  en: 'bill, sale, cash, copy, order, check, table, server, store, date, page, phone, from',
   de: 'bon, kopie, kunde, kasse, tisch, seite, telefon',
   fr: 'ticket, reçu, vente, copie, client, téléphone',
   es: 'tique, venta, copia, mesa, teléfono',
   it: 'vendita, tavolo, cliente',
   nl: 'klant, tafel, kassa, adres',
+});
+
+/** Starts a line that addresses the customer, and a few names: "Mr Minute". */
+export const SALUTATION = compileWholeWords({
+  en: 'mr, mrs, ms, miss, dear, hi, hello',
+  de: 'herr, herrn, frau, sehr geehrte, sehr geehrter, hallo',
+  fr: 'monsieur, madame, mme, bonjour',
+  es: 'sr, sra, estimado, estimada, hola',
+  it: 'sig, spett le, gentile, egregio',
+  nl: 'dhr, mevr, de heer, mevrouw, geachte, beste',
+});
+
+/** Kinds of business, which tell a name from a slogan, a town or a stray word. */
+export const TRADE_WORD = compileKeywords({
+  en: 'restaurant, cafe, hotel, bakery, pharmacy, supermarket, hardware, electronics, insurance',
+  de: 'gasthaus, bäckerei, apotheke, baumarkt, buchhandlung, versicherung',
+  fr: 'brasserie, boulangerie, pharmacie, supermarché, librairie, assurances, mutuelle',
+  es: 'panadería, farmacia, supermercado, ferretería, librería, seguros',
+  it: 'ristorante, trattoria, pizzeria, supermercato, ferramenta, assicurazioni',
+  nl: 'bakkerij, apotheek, supermarkt, bouwmarkt, boekhandel, verzekeringen',
 });
 
 /** Heads the customer's own name and address on an invoice. */

@@ -9,7 +9,8 @@ export const IDENTITY_TITLES: readonly { type: IdentityDocumentType; title: RegE
       en: 'driving licence, driving license, driver license, driver licence, driver s license, driver s licence',
       de: 'führerschein, führerausweis',
       fr: 'permis de conduire',
-      es: 'permiso de conducción, permiso de conducir, licencia de conducir',
+      es: `permiso de conducción, permiso de conducir, licencia de conducir, licencia para conducir,
+        licencia de conducción, licencia nacional de conducir`,
       it: 'patente di guida',
       nl: 'rijbewijs',
     }),
@@ -65,7 +66,7 @@ const DOCUMENT_NUMBER: KeywordTable = {
     passport number, passport no, document number, document no`,
   de: 'führerscheinnummer, pass nr, ausweisnummer',
   fr: 'numéro de permis, n de permis, passeport n, n du document',
-  es: 'número de licencia, no de licencia, pasaporte no',
+  es: 'número de licencia, no de licencia, licencia no, pasaporte no',
   it: 'numero patente, patente n, passaporto n',
   nl: 'rijbewijsnummer, documentnummer',
 };
@@ -74,7 +75,7 @@ const EXPIRY_DATE: KeywordTable = {
   en: 'date of expiry, expiry date, expiration date, expiry, expires, exp, valid until, valid to, valid till',
   de: 'gültig bis, ablaufdatum',
   fr: 'date d expiration, expire le, valable jusqu au',
-  es: 'válido hasta, fecha de caducidad, validez, vencimiento',
+  es: 'válido hasta, fecha de caducidad, validez, vigencia, vencimiento',
   it: 'data di scadenza, scadenza',
   nl: 'geldig tot',
 };

@@ -10,7 +10,7 @@ export const POLICY_KEYWORD = compileKeywords({
 });
 
 const POLICY_TITLES: KeywordTable = {
-  en: 'policy, schedule, certificate, renewal, summary, agreement, contract, policyholder',
+  en: 'policy, schedule, certificate, renewal, summary, agreement, contract, policyholder, identification card, declarations',
   de: 'versicherungsschein, versicherungsnehmer, vertragsbestätigung, vertrag',
   fr: 'attestation, conditions particulières, avis d échéance, contrat',
   es: 'póliza, condiciones particulares, certificado, contrato, tomador',
@@ -53,7 +53,7 @@ const ACCOUNT_NUMBER: KeywordTable = {
 const RENEWAL_DATE: KeywordTable = {
   en: `renewal date, renewal, renews on, renews, renew on, expiry date, expiration date, expiry, expires,
     end date, ends, valid until, valid to`,
-  de: 'hauptfälligkeit, verlängerung, verlängert sich, ablaufdatum, ablauf, vertragsende, vertragsablauf, versicherungsende, gültig bis',
+  de: 'hauptfälligkeit, verlängerung, verlängert sich, ablaufdatum, ablauf, vertragsende, vertragsablauf, versicherungsablauf, versicherungsende, gültig bis',
   fr: 'échéance, renouvellement, date d expiration, date de fin, valable jusqu au',
   es: 'renovación, vencimiento, fecha de fin, válido hasta, válida hasta',
   it: 'rinnovo, scadenza, valida fino al, valido fino al',

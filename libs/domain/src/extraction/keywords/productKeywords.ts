@@ -38,8 +38,8 @@ const SERIAL_NUMBER: KeywordTable = {
 };
 
 const SPECIFICATION: KeywordTable = {
-  en: 'made in, input, output, voltage, power, rating, warning, caution, imei, mac',
-  de: 'hergestellt in, spannung, leistung, achtung',
+  en: 'made in, input, output, voltage, power, rating, warning, caution, imei, mac, version, fcc id, mfd',
+  de: 'hergestellt in, spannung, leistung, achtung, baujahr, fd',
   fr: 'fabriqué en, tension, puissance, attention',
   es: 'hecho en, fabricado en, potencia',
   it: 'prodotto in, potenza, attenzione',

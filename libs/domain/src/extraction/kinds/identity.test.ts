@@ -114,6 +114,66 @@ describe('machine-readable zone', () => {
     expect(details.documentNumber).toMatchObject({ value: '955302184', confidence: 'low' });
   });
 
+  it.each([
+    ['documentNumber', '0218C', 'O0218C', 'X5530218C'],
+    ['expiryDate', '310322', '31O0322', '2031-03-22'],
+  ] as const)(
+    'has a duplicated character removed from %s, with low confidence',
+    (key, printedText, misreadText, value) => {
+      const { details } = extractFromRows([NAME_LINE, DATA_LINE.replace(printedText, misreadText)]);
+
+      expect(details[key]).toMatchObject({ value, confidence: 'low' });
+    },
+  );
+
+  it('gives a number low confidence when two misread digits cancel out', () => {
+    const { details } = extractFromRows([NAME_LINE, DATA_LINE.replace('X5530218C7', '1940B45I<4')]);
+
+    expect(details.documentNumber?.confidence).toBe('low');
+  });
+
+  it('gives given names low confidence when their final K can be a filler', () => {
+    const { details } = extractFromRows([NAME_LINE.replace('LEO<', 'LEOK'), DATA_LINE]);
+
+    expect(details.givenNames?.confidence).toBe('low');
+  });
+
+  it('is not taken for an ID card when a visa number needs a repair', () => {
+    const { details } = extractFromRows([
+      'VNSWELINDQVIST<<HARRY'.padEnd(44, '<'),
+      'X553021BC7SWE1706147M3103223B3XLC000FD142955',
+    ]);
+
+    expect(details.documentNumber?.value).toBe('X5530218C');
+  });
+
+  it('is read when a guillemet stands for one filler', () => {
+    const { details } = extractFromRows([NAME_LINE.replace('P<', 'P«'), DATA_LINE]);
+
+    expect(details.familyName?.value).toBe('LINDQVIST');
+  });
+
+  it('is read from an ID card without its trailing fillers', () => {
+    const { details } = extractFromRows([
+      'I<SWEX5530218C7',
+      '1706147M3103223SWE<<<<<<<<<<<0',
+      'LINDQVIST<<LEO',
+    ]);
+
+    expect(details.documentNumber?.value).toBe('X5530218C');
+  });
+
+  it('is completed by the printed date when its own is illegible', () => {
+    const { details } = extractFromRows([
+      'Date of expiry',
+      '22 MAR 2031',
+      NAME_LINE,
+      DATA_LINE.replace('310322', '318322'),
+    ]);
+
+    expect(details.expiryDate?.value).toBe('2031-03-22');
+  });
+
   it('gives every value of a clean zone high confidence', () => {
     const { details } = extractFromRows(PASSPORT_ZONE);
 
@@ -164,6 +224,16 @@ describe('printed labels', () => {
       expiryDate: '2030-08-31',
       documentNumber: 'Y8812047',
     });
+  });
+
+  it('leaves the issue number out of a licence number', () => {
+    const { details } = extractFromRows([
+      'DRIVING LICENCE',
+      '4b. 18.01.2031',
+      '5. QUINN753116SM9AB 35',
+    ]);
+
+    expect(details.documentNumber?.value).toBe('QUINN753116SM9AB');
   });
 
   it('puts a two-digit year of birth in the past', () => {

@@ -44,7 +44,7 @@ function findDocumentType(rows: readonly TextRow[]): ExtractedDetail | undefined
 
 /** The date parser reads "46" as 2046, which is no year of birth. */
 function findBirthDate(document: ParsedDocument, label: RegExp): ExtractedDetail | undefined {
-  const date = findLabelledDate(document, label);
+  const date = findLabelledDate(document, label, 'earliest');
   return date && date.value > document.today
     ? { ...date, value: `19${date.value.slice(2)}` }
     : date;
@@ -60,7 +60,7 @@ function readPrintedFields(
     familyName: findLabelledText(rows, { label: labels.familyName, anyLabel }),
     givenNames: findLabelledText(rows, { label: labels.givenNames, anyLabel }),
     birthDate: findBirthDate(document, labels.birthDate),
-    expiryDate: findLabelledDate(document, labels.expiryDate),
+    expiryDate: findLabelledDate(document, labels.expiryDate, 'latest'),
     documentNumber: findLabelledCode(rows, { label: labels.documentNumber, anyLabel }),
   };
 }
@@ -75,11 +75,14 @@ function readWordedFields(document: ParsedDocument): ExtractedDetails {
   });
 }
 
-/** Reads the machine-readable zone, or the printed labels of a document without a legible one. */
+/** Reads the machine-readable zone, and the printed labels for the values that it does not yield. */
 export function readIdentity(document: ParsedDocument): KindReading {
   const mrzDetails = readMrz(document);
   if (mrzDetails) {
-    return { details: mrzDetails, isMatch: true };
+    return {
+      details: { ...readWordedFields(document), ...omitMissingDetails(mrzDetails) },
+      isMatch: true,
+    };
   }
   const documentType = findDocumentType(document.rows);
   const isLicence = documentType?.value === 'drivingLicence';

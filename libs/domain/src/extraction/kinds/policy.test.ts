@@ -47,3 +47,28 @@ it('takes no return policy for a contract', () => {
     extractFromRows(['Northway', 'Total|32.00', 'Return policy expires 13/01/2027']).kind,
   ).toBe('receipt');
 });
+
+it.each([
+  [['Return policy', 'Policy ID 1104 expires 13/01/2027']],
+  [['Subtotal|30.00', 'See cardholder agreement', 'Coupon expires 13/01/2027']],
+])('takes a receipt that prints %j for a receipt', (rows) => {
+  expect(extractFromRows(['Northway', 'Total|32.00', ...rows]).kind).toBe('receipt');
+});
+
+it('reads the end of an unlabelled period with low confidence', () => {
+  const { details } = extractFromRows(['Polizza n. 7731406', 'Dal 18/10/2026 al 18/10/2027']);
+
+  expect(details.renewalDate).toMatchObject({ value: '2027-10-18', confidence: 'low' });
+});
+
+it('reads a table whose columns were merged, with low confidence', () => {
+  const { details } = extractFromRows([
+    'Policy number Start date Expiry date',
+    '773 1406 18/10/2026 18/10/2027',
+  ]);
+
+  expect(details).toMatchObject({
+    policyNumber: { value: '773 1406', confidence: 'low' },
+    renewalDate: { value: '2027-10-18', confidence: 'low' },
+  });
+});

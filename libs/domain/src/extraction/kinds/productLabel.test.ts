@@ -38,3 +38,7 @@ it('takes no rated total for a payment', () => {
     'productLabel',
   );
 });
+
+it('gives a model that runs into an unknown label low confidence', () => {
+  expect(extractFromRows(['Model: WM-8400 Colour: white']).details.model?.confidence).toBe('low');
+});

@@ -100,6 +100,9 @@ describe('total', () => {
     ['a tax summary', ['Total incl. VAT|12.00', 'Total includes VAT of|2.00'], '12.00'],
     ['a label above its amount', ['Lamp|30.00', 'Bulb|4.00', 'Amount due', '34.00'], '34.00'],
     ['thousands separators', ['Gesamtbetrag|1.299,00 €'], '1299.00'],
+    ['a space between thousands and a decimal point', ['Total due|R1 499.90'], '1499.90'],
+    ['Indian grouping', ['TV|1,00,000.00', 'GST|18,000.00', 'Total|Rs. 1,18,000/-'], '118000.00'],
+    ['a whole amount below its label', ['Total', '$45.990'], '45990.00'],
     ['a currency without minor units', ['Total|¥12,800'], '12800.00'],
   ])('is found with %s', (_name, rows, expected) => {
     expect(extractFromRows(rows).details.total?.value).toBe(expected);
@@ -152,6 +155,13 @@ describe('merchant', () => {
     [['Welcome to Northway Sports!'], 'Northway Sports'],
     [['*** COPY ***', 'Copy Corner'], 'Copy Corner'],
     [['Linkwell', 'Bill to', 'Quinn Plumbing Ltd'], 'Linkwell'],
+    [['Hi Sam,', 'Thank you for shopping with Linkwell!'], 'Linkwell'],
+    [['Dhr. P. de Groot', 'Dorpsstraat 1', 'Fietsen Terpstra'], 'Fietsen Terpstra'],
+    [['Mr John Quinn', '14 Elm Road', 'Leeds LS1 4AB', 'Lakeside Hotel'], 'Lakeside Hotel'],
+    [['Belfiore', 'Italian restaurant and bar'], 'Belfiore'],
+    [['Linkwell|Bill to', '12 Mill Road|Quinn Plumbing Ltd'], 'Linkwell'],
+    [['Bienvenue aux clients', 'Maison Verlaine'], 'Maison Verlaine'],
+    [['OTTICA SOLE', 'di Belfiore s.n.c.'], 'OTTICA SOLE di Belfiore s.n.c.'],
     [['JB', 'Mill Lane services'], 'JB'],
     [['NORTHWAY', 'SPORTS', '12 Mill Road'], 'NORTHWAY SPORTS'],
     [['Falkner GmbH - Uferweg 4 - 12345 Altstadt'], 'Falkner GmbH'],
@@ -171,6 +181,12 @@ describe('terms', () => {
     [['Umtausch innerhalb von 2 Wochen'], { returnDate: '2026-12-28' }],
     [['Return within 30 days', 'Gift returns until 31/01/2027'], { returnDate: '2027-01-31' }],
     [['30-day money-back guarantee'], { returnDate: '2027-01-13' }],
+    [['Refunds take 5 days', 'Return within 30 days'], { returnDate: '2027-01-13' }],
+    [
+      ['Devolución: 30 días. Garantía: 3 años'],
+      { returnDate: '2027-01-13', warrantyEndDate: '2029-12-14' },
+    ],
+    [['Ten year guarantee'], { warrantyEndDate: '2036-12-14' }],
     [['Garantie 2 ans'], { warrantyEndDate: '2028-12-14' }],
     [['Garanzia 18 mesi'], { warrantyEndDate: '2028-06-14' }],
   ])('turns %j into a key date', (terms, expected) => {
@@ -197,4 +213,12 @@ it.each([
     value,
     confidence,
   });
+});
+
+it.each([
+  [['HST|$1.30', 'Total|$11.30'], 'CAD'],
+  [['Total|A$11.30'], 'AUD'],
+  [['Totaal|11,30', 'BTW|1,96'], 'EUR'],
+])('reads the currency of the foreign receipt %j as %s', (rows, expected) => {
+  expect(extractFromRows(rows, 'en-US').details.currency?.value).toBe(expected);
 });

@@ -90,11 +90,15 @@ function groupCells(lines: readonly RecognizedLine[]): TextCell[][] {
   );
 }
 
+export function createRow(cells: TextCell[]): TextRow {
+  return { cells, foldedText: cells.map((cell) => cell.foldedText).join(' ') };
+}
+
 /** Joins boxes into rows, top to bottom. Recognisers return a label and its amount separately. */
 export function groupRows(lines: readonly RecognizedLine[]): TextRow[] {
   return groupCells(lines)
     .filter((cells) => cells.length > 0)
-    .map((cells) => ({ cells, foldedText: cells.map((cell) => cell.foldedText).join(' ') }));
+    .map(createRow);
 }
 
 export function hasMatchingRow(rows: readonly TextRow[], pattern: RegExp): boolean {

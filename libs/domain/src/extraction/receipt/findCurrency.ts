@@ -1,7 +1,9 @@
 import { CURRENCY_CODES } from '../../money/currencies';
+import { findRegion } from '../../text/findRegion';
 import { createDetail, type ExtractedDetail } from '../extraction';
+import { hasMatchingRow } from '../layout/groupRows';
 import type { ParsedDocument } from '../parseDocument';
-import { findRegion, hasUsAddress } from '../values/regions';
+import { findDocumentRegion, hasUsAddress } from '../values/regions';
 
 /** Codes that are also words or abbreviations on receipts. */
 const AMBIGUOUS_CODES = new Set(
@@ -29,6 +31,11 @@ const CURRENCY_BY_MARKER = new Map([
     '₫': 'VND',
     円: 'JPY',
     us$: 'USD',
+    a$: 'AUD',
+    au$: 'AUD',
+    ca$: 'CAD',
+    mx$: 'MXN',
+    s$: 'SGD',
     r$: 'BRL',
     hk$: 'HKD',
     nz$: 'NZD',
@@ -64,9 +71,13 @@ const REGIONAL_CURRENCIES = new Map<string, Record<string, string> & { default: 
 ]);
 
 /** A prefixed dollar sign, a word, or a currency sign: "us$", "eur", "£". */
-const MARKER_TOKEN = /(?:us|r|hk|nz)\$|[a-z]+|[$€£¥₹₩₺₪฿₱₫円]/g;
+const MARKER_TOKEN = /(?:us|au?|ca|mx|s|r|hk|nz)\$|[a-z]+|[$€£¥₹₩₺₪฿₱₫円]/g;
 /** A row with an amount, or with nothing but a marker: "12.50", "1250", "eur". */
 const AMOUNT_OR_COLUMN_HEADING = /\d[.,€]?\d\d|^\S+$/;
+/** A tax or a tax number: "btw", "p.iva". */
+const EURO_AREA_TAX_TERM = /(?<![a-z])(?:btw|mwst|ust|tva|p\. ?iva|cif|nif)(?![a-z])/;
+/** "12,50" */
+const DECIMAL_COMMA = /\d,\d\d(?![\d,])/;
 
 function listMarkers(foldedText: string): string[] {
   const tokens = foldedText.match(MARKER_TOKEN) ?? [];
@@ -92,18 +103,28 @@ function rankMarkers({ rows }: ParsedDocument): { marker: string; lineIndex: num
   return [...entries.values()].sort((first, second) => second.count - first.count);
 }
 
+/** Without a result, a receipt from abroad would be saved in the user's default currency. */
+function inferUnprintedCurrency({ rows }: ParsedDocument): ExtractedDetail | undefined {
+  if (hasUsAddress(rows)) {
+    return createDetail('USD', false, []);
+  }
+  const isFromEuroArea =
+    hasMatchingRow(rows, EURO_AREA_TAX_TERM) && hasMatchingRow(rows, DECIMAL_COMMA);
+  return isFromEuroArea ? createDetail('EUR', false, []) : undefined;
+}
+
 export function findCurrency(document: ParsedDocument): ExtractedDetail | undefined {
   const markers = rankMarkers(document);
   const [best] = markers;
   if (!best) {
-    return hasUsAddress(document.rows) ? createDetail('USD', false, []) : undefined;
+    return inferUnprintedCurrency(document);
   }
   const printedCodes = markers.flatMap(({ marker }) => CURRENCY_BY_MARKER.get(marker) ?? []);
   const codeByRegion = REGIONAL_CURRENCIES.get(best.marker);
   if (!codeByRegion) {
     return printedCodes[0] === undefined ? undefined : createDetail(printedCodes[0], true, [best]);
   }
-  const region = hasUsAddress(document.rows) ? 'US' : findRegion(document.locale);
+  const region = findDocumentRegion(document.rows) ?? findRegion(document.locale);
   const code =
     printedCodes.find((printedCode) => Object.values(codeByRegion).includes(printedCode)) ??
     codeByRegion[region ?? ''];

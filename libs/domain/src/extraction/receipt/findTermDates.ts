@@ -11,7 +11,8 @@ import {
   RETURN_KEYWORD,
   WARRANTY_KEYWORD,
 } from '../keywords/receiptKeywords';
-import type { TextRow } from '../layout/groupRows';
+import { createRow, type TextRow } from '../layout/groupRows';
+import { sliceCell } from '../layout/labelledCells';
 import type { ParsedDocument } from '../parseDocument';
 import { findDates } from '../values/findDates';
 
@@ -30,6 +31,23 @@ const UNIT_SOURCE = Object.values(DURATION_UNITS)
 const DURATION = new RegExp(`(${COUNT_SOURCE})[ )-]{0,2}(?:calendar )?(${UNIT_SOURCE})`);
 /** A deadline for something else: "payment within 14 days", "survey", "zahlbar". */
 const UNRELATED_TERM = /pay|due|survey|offer|zahl|paie|pag[ao]|betal/;
+/** The time that a refund needs: "refunds take 5 days", "allow 10 days". */
+const PROCESSING_TIME = /(?:takes?|allow|processed|credited)(?: up to| within| in)? \d+(?:-\d+)?/;
+/** The gap between two clauses: ". " in "30 days. warranty". */
+const CLAUSE_BOUNDARY = /(?<=[a-z]{4})[.,;] (?!\d{4})/;
+
+/** Gives each term of "Returns: 30 days. Warranty: 2 years" a row of its own. */
+function splitTerms(row: TextRow): TextRow[] {
+  if (!RETURN_KEYWORD.test(row.foldedText) || !WARRANTY_KEYWORD.test(row.foldedText)) {
+    return [row];
+  }
+  return row.cells
+    .flatMap((cell) => {
+      const index = cell.foldedText.search(CLAUSE_BOUNDARY);
+      return index < 0 ? [cell] : [sliceCell(cell, 0, index), sliceCell(cell, index)];
+    })
+    .map((cell) => createRow([cell]));
+}
 
 function addDuration(startDate: CalendarDate, count: number, unit: string): CalendarDate {
   if (DURATION_UNITS.day.test(unit)) {
@@ -80,7 +98,7 @@ function findPrintedEndDate(
 
 /** The result is low confidence, because shops differ on the day from which a term counts. */
 function computeEndDate(row: TextRow, startDate: CalendarDate): ExtractedDetail | undefined {
-  const [, count, unit] = DURATION.exec(row.foldedText) ?? [];
+  const [, count, unit] = DURATION.exec(row.foldedText.replace(PROCESSING_TIME, '')) ?? [];
   if (count === undefined || unit === undefined) {
     return undefined;
   }
@@ -97,8 +115,9 @@ export function findTermDates(
 ): ExtractedDetails {
   const printedDates: ExtractedDetails = {};
   const computedDates: ExtractedDetails = {};
-  document.rows.forEach((row, rowIndex) => {
-    const key = findTermKey(document.rows, rowIndex);
+  const rows = document.rows.flatMap(splitTerms);
+  rows.forEach((row, rowIndex) => {
+    const key = findTermKey(rows, rowIndex);
     if (key) {
       printedDates[key] ??= findPrintedEndDate(row, document, purchaseDate);
       computedDates[key] ??= computeEndDate(row, purchaseDate);

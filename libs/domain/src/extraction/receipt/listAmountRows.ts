@@ -45,6 +45,8 @@ const ROLE_LABELS = [
 const WORD = /[a-z]{4}/;
 /** The unit in "2100 w". */
 const UNIT_SUFFIX = /[a-z]$/;
+/** Tells a whole price from a count: "¥980", "45.990", "25,-". */
+const PRICE_NOTATION = /[$€£¥₹]|\d[.,'’](?:\d{3}|[-–])$/;
 const MIN_DECIMAL_ROW_COUNT = 2;
 
 function isTaxInclusiveTotal(label: string): boolean {
@@ -73,18 +75,19 @@ export function listAmountRows(rows: readonly TextRow[]): AmountRow[] {
   return rows.flatMap((row, rowIndex) => {
     const amounts = decimalAmounts[rowIndex] ?? [];
     const lastAmount = amounts.filter(({ cents }) => cents > 0).at(-1) ?? amounts[0];
+    const isBelowLabel = amounts.length <= 1 && decimalAmounts[rowIndex - 1]?.length === 0;
+    const precedingLabelRow = isBelowLabel ? rows[rowIndex - 1] : undefined;
     if (lastAmount) {
-      const isBelowLabel = amounts.length === 1 && decimalAmounts[rowIndex - 1]?.length === 0;
-      return {
-        ...lastAmount,
-        role: classifyRow(row, isBelowLabel ? rows[rowIndex - 1] : undefined),
-      };
+      return { ...lastAmount, role: classifyRow(row, precedingLabelRow) };
     }
     if ((hasMinorUnits || UNIT_SUFFIX.test(row.foldedText)) && !hasCurrencyMarker(row.foldedText)) {
       return [];
     }
     const wholeAmount = findAmounts(row.cells, WHOLE_AMOUNT).at(-1);
-    const role = classifyLabel(row.foldedText);
+    const role = classifyRow(
+      row,
+      PRICE_NOTATION.test(row.foldedText) ? precedingLabelRow : undefined,
+    );
     // Without a label, a whole number is as likely to be a postcode, a quantity or a card number.
     return wholeAmount && role !== 'item' && role !== 'paymentCard' ? { ...wholeAmount, role } : [];
   });

@@ -9,10 +9,10 @@ export interface AmountMatch {
 
 /** "1,299.50", "1 299,50", "12 , 50", "12€50" or ".74", but no percentage, rating or date. */
 export const DECIMAL_AMOUNT =
-  /(?<!\d|\d[.,/])(?:\d{1,3}(?: \d{3}){1,3},|(?:\d{1,3}(?:[.,'’]\d{2,3}){0,2}[.,'’]\d{3}|\d{1,9})(?: ?[.,] ?|€)|(?<![a-z.])\.)\d\d(?!\d|[.,/:]\d| ?%| ?(?:w|kw|kwh|kg|hz)(?![a-z]))/g;
-/** An amount without minor units at the end of a cell: "1,250", "60.000", "45,-", "900 kr". */
+  /(?<!\d|\d[.,/])(?:\d{1,3}(?: \d{3}){1,3}[.,]|(?:\d{1,3}(?:[.,'’]\d{2,3}){0,2}[.,'’]\d{3}|\d{1,9})(?: ?[.,] ?|€)|(?<![a-z.])\.)\d\d(?!\d|[.,/:]\d| ?%| ?(?:w|kw|kwh|kg|hz)(?![a-z]))/g;
+/** An amount without minor units at the end of a cell: "1,18,000", "60.000", "45,-", "900 kr". */
 export const WHOLE_AMOUNT =
-  /(?<![\d#*/-]|\d[.,:])(?:\d{1,3}(?:[.,' ]\d{3}){1,3}|[1-9]\d{0,6})(?=(?:[.,:/]-)? ?[^\d\s%]{0,3}$)/g;
+  /(?<![\d#*/-]|\d[.,:])(?:\d{1,3}(?:,\d\d){0,2}(?:[.,'’ ]\d{3}){1,3}|[1-9]\d{0,6})(?=(?:[.,:/]-)? ?[^\d\s%]{0,3}$)/g;
 /** The end of "12,50" and of "60.000". */
 const DECIMAL_COMMA_ENDING = /,\d\d$|\.\d{3}$/;
 

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../dates/calendarDate';
+import { countDaysBetween, type CalendarDate } from '../../dates/calendarDate';
 import { parseLocalizedDate } from '../../dates/parseLocalizedDate';
 import { createDetail, type ExtractedDetail } from '../extraction';
 import type { TextCell } from '../layout/groupRows';
@@ -19,6 +19,8 @@ const DAY_FIRST_LOCALE = 'en-GB';
 const MONTH_FIRST_LOCALE = 'en-US';
 /** Every date has one: "26". */
 const DIGIT_PAIR = /\d\d/;
+/** Two masked dates with no word between them: "¤ ¤". */
+const ADJACENT_DATES = /¤[^a-z¤]{0,5}¤/;
 
 function parseDateMatch(
   text: string,
@@ -56,16 +58,36 @@ export function findDates(cell: TextCell, order: DateOrderInference): DateMatch[
   return [];
 }
 
+function maskDates(foldedText: string): string {
+  return DATE_PATTERNS.reduce((text, pattern) => text.replace(pattern, '¤'), foldedText);
+}
+
+function sortDates(dates: readonly DateMatch[]): DateMatch[] {
+  return [...dates].sort((first, second) => countDaysBetween(second.value, first.value));
+}
+
 export function listLabelledDates(document: ParsedDocument, label: RegExp): DateMatch[] {
   return listLabelledCells(document.rows, label).flatMap((cell) =>
     findDates(cell, document.dateOrder),
   );
 }
 
+/**
+ * A recogniser can merge the columns of a table into one line of several dates. `preference` then
+ * selects one, with low confidence.
+ */
 export function findLabelledDate(
-  document: ParsedDocument,
+  { rows, dateOrder }: ParsedDocument,
   label: RegExp,
+  preference: 'earliest' | 'latest',
 ): ExtractedDetail | undefined {
-  const [date] = listLabelledDates(document, label);
-  return date && createDetail(date.value, date.isOrderSettled, [date]);
+  for (const cell of listLabelledCells(rows, label)) {
+    const dates = findDates(cell, dateOrder);
+    const isMergedRow = dates.length > 1 && ADJACENT_DATES.test(maskDates(cell.foldedText));
+    const date = isMergedRow ? sortDates(dates).at(preference === 'latest' ? -1 : 0) : dates[0];
+    if (date) {
+      return createDetail(date.value, date.isOrderSettled && !isMergedRow, [date]);
+    }
+  }
+  return undefined;
 }

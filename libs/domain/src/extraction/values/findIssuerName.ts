@@ -4,22 +4,24 @@ import {
   HEADING_LABEL,
   LEGAL_FORM,
   NAME_INTRODUCTION,
-  RECIPIENT_LABEL,
+  SALUTATION,
   STREET_WORD,
+  TRADE_WORD,
 } from '../keywords/headingKeywords';
 import type { TextCell, TextRow } from '../layout/groupRows';
 import { sliceCell } from '../layout/labelledCells';
 import { computeMedianHeight } from '../layout/straightenFrames';
-import { DECIMAL_AMOUNT, findAmounts } from './findAmounts';
+import { listHeadingRows } from './listHeadingRows';
 
-const HEADING_ROW_COUNT = 12;
-const ADDRESS_ROW_COUNT = 5;
 const MIN_LETTER_COUNT = 3;
 const MAX_NAME_LENGTH = 70;
 const SCORES = {
   legalForm: 3.5,
   webDomain: 2,
+  // Less than the cost of one line, so that "Italian restaurant" loses to the name above it.
+  tradeWord: 0.8,
   labelWord: -1.5,
+  salutation: -2,
   relativeHeight: 1.5,
   precedingName: -0.5,
   precedingCell: -0.4,
@@ -30,11 +32,14 @@ const MIN_STACKED_HEIGHT_RATIO = 0.65;
 
 /** Anything but a letter of folded Latin or another script: "&", "4". */
 const NON_LETTER = /[^a-z\u0370-\u1fff\u3040-\ud7ff]/g;
-/** A price, time, date, postcode, phone number or web address: "4.50", "15:42", "62701", "www.". */
-const TRANSACTION_DATA = /\d[.,:/-]\d\d|\d{5}|[$£€]\d|www\.|http|\.com\/|[a-z]@[a-z]/;
-/** "12 mill road" */
-const HOUSE_NUMBER = /^\d{3,}|^\d+[a-z]?,/;
+/** A price, time, date, postcode, phone number or web address: "4.50", "15:42", "ls1 4ab", "www.". */
+const TRANSACTION_DATA =
+  /\d[.,:/-]\d\d|\d{5}|[a-z]\d \d[a-z]{2}$|[$£€]\d|www\.|http|\.com\/|[a-z]@[a-z]/;
+/** "120 mill road", "12, mill road", "dorpsstraat 1" */
+const HOUSE_NUMBER =
+  /^\d{3,}|^\d+[a-z]?,|(?:strass?e|str\.|gasse|platz|weg|straat|laan|plein|gracht) ?\d/;
 const DIGIT = /\d/;
+const LETTER_PAIR = /^[a-z]{2}$/;
 /** "JB". Anywhere but on the first line, two letters are noise. */
 const INITIALS = /^[A-Z]{2}$/;
 /** "example" in "www.example.com" and "help@example.com". */
@@ -49,8 +54,8 @@ const DECORATION = /^[\s*=~_|#@:.,<>«»-]{1,30}|[\s*=~_|#:,!<>«»-]{1,30}$/g;
 const INCOMPLETE_ENDING = /(?:&| and| of| de|^the|\([^)]*)$/;
 /** A few words without digits or punctuation: "northway". */
 const LOGO_LINE = /^[a-z&' ]{3,18}$/;
-/** The start of a line that continues a name: "& sons", "(uk) ltd". */
-const LEADING_CONJUNCTION = /^(?:&|and |co[. ]|\()/;
+/** The start of a line that continues a name: "& sons", "(uk) ltd", "di rossi snc". */
+const LEADING_CONJUNCTION = /^(?:&|and |co[. ]|di |\()/;
 
 function keepLetters(foldedText: string): string {
   return foldedText.replace(NON_LETTER, '');
@@ -59,7 +64,10 @@ function keepLetters(foldedText: string): string {
 function trimToName(cell: TextCell): TextCell {
   const introduction = NAME_INTRODUCTION.exec(cell.foldedText);
   const start = introduction ? introduction.index + introduction[0].length : 0;
-  return sliceCell(cell, start, NAME_SUFFIX.exec(cell.text)?.index);
+  // "bienvenue au" also matches "bienvenue auberge", unless the recogniser dropped the spaces.
+  const isInsideWord =
+    cell.text.includes(' ') && LETTER_PAIR.test(cell.foldedText.slice(start - 1, start + 1));
+  return sliceCell(cell, isInsideWord ? 0 : start, NAME_SUFFIX.exec(cell.text)?.index);
 }
 
 function isPossibleName({ text, foldedText, lineIndex }: TextCell): boolean {
@@ -123,7 +131,7 @@ function listNameCells(nameCell: TextCell, cells: readonly TextCell[]): TextCell
   return cells.slice(start, end);
 }
 
-/** Scores the evidence that does not depend on the position or size of `cell`. */
+/** Scores the wording that confirms a name (positive) or makes it doubtful (negative). */
 function scoreWording({ foldedText }: TextCell, webDomains: readonly string[]): number {
   const letters = keepLetters(foldedText);
   const isWebDomain = webDomains.some(
@@ -132,7 +140,8 @@ function scoreWording({ foldedText }: TextCell, webDomains: readonly string[]): 
   return (
     (LEGAL_FORM.test(foldedText) ? SCORES.legalForm : 0) +
     (isWebDomain ? SCORES.webDomain : 0) +
-    (HEADING_LABEL.test(foldedText) ? SCORES.labelWord : 0)
+    (HEADING_LABEL.test(foldedText) ? SCORES.labelWord : 0) +
+    (foldedText.search(SALUTATION) === 0 ? SCORES.salutation : 0)
   );
 }
 
@@ -145,19 +154,6 @@ function listWebDomains(rows: readonly TextRow[]): string[] {
   return rows
     .map((row) => keepLetters(WEB_DOMAIN.exec(row.foldedText)?.[1] ?? ''))
     .filter((domain) => domain.length >= MIN_LETTER_COUNT);
-}
-
-/** Returns the rows above the first price, without the customer's address. */
-function listHeadingRows(rows: readonly TextRow[]): TextRow[] {
-  const headingRows = rows.slice(0, HEADING_ROW_COUNT);
-  const recipientIndex = headingRows.findIndex((row) => RECIPIENT_LABEL.test(row.foldedText));
-  if (recipientIndex >= 0) {
-    headingRows.splice(recipientIndex, ADDRESS_ROW_COUNT);
-  }
-  const firstPriceIndex = headingRows.findIndex(
-    (row) => findAmounts(row.cells, DECIMAL_AMOUNT).length > 0,
-  );
-  return firstPriceIndex > 0 ? headingRows.slice(0, firstPriceIndex) : headingRows;
 }
 
 /** Finds the shop, maker or company that heads a document, ignoring rows that match `anyLabel`. */
@@ -177,6 +173,7 @@ export function findIssuerName(
       cell,
       score:
         scoreWording(cell, webDomains) +
+        (TRADE_WORD.test(cell.foldedText) ? SCORES.tradeWord : 0) +
         scoreHeight(cell, medianHeight) +
         index * SCORES.precedingName +
         headingCells.indexOf(cell) * SCORES.precedingCell,
@@ -188,5 +185,7 @@ export function findIssuerName(
   const nameCells = listNameCells(best.cell, headingCells);
   const name = nameCells.map((cell) => cell.text.replace(DECORATION, '')).join(' ');
   const isFirstLine = nameCells.at(-1)?.lineIndex === rows[0]?.cells[0]?.lineIndex;
-  return createDetail(name, isFirstLine || scoreWording(best.cell, webDomains) > 0, nameCells);
+  const wordingScore = scoreWording(best.cell, webDomains);
+  const isPlainFirstLine = isFirstLine && wordingScore === 0 && !INITIALS.test(name);
+  return createDetail(name, isPlainFirstLine || wordingScore > 0, nameCells);
 }

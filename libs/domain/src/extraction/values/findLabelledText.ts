@@ -15,8 +15,10 @@ const LEADING_CODE =
   /^(?:[A-Z]{1,5} )?[A-Za-z./-]{0,20}\d[A-Za-z\d./-]*(?: [A-Z./-]{0,4}\d[A-Z\d./-]*(?= |$))*/;
 /** Letters that a recogniser confuses with 0 and 1: "O", "I", "l". */
 const CONFUSABLE_LETTER = /[OoIl]\d|\d[OoIl]/;
-/** "12/03/2027" */
-const DATE_SHAPE = /^\d{1,2}([/.-])\d{1,2}\1\d{4}$/;
+/** A date and the text after it: " 12/03/2027 12:00". */
+const DATE_SUFFIX = /(?:^| )\d{1,2}([/.-])\d{1,2}\1\d{4}(?: .*)?$/;
+/** A code that is printed in groups has short ones, so "MORGA753116" in "MORGA753116 35" is whole. */
+const UNGROUPED_CODE = /^[A-Za-z\d]{8,}(?= )/;
 /** ", " */
 const TRAILING_PUNCTUATION = /[ ,;:/(|-]{1,5}$/;
 const TRAILING_POINT = /\.$/;
@@ -61,7 +63,13 @@ export function findLabelledText(
   patterns: LabelPatterns,
 ): ExtractedDetail | undefined {
   const value = listValues(rows, patterns).find(({ text }) => text.length <= MAX_VALUE_LENGTH);
-  return value && createDetail(value.text, true, [value]);
+  // A colon shows that the text runs into a label that is not in `anyLabel`.
+  return value && createDetail(value.text, !value.text.includes(':'), [value]);
+}
+
+function readLeadingCode(text: string): string {
+  const groups = LEADING_CODE.exec(text)?.[0].replace(TRAILING_POINT, '') ?? '';
+  return UNGROUPED_CODE.exec(groups)?.[0] ?? groups.replace(DATE_SUFFIX, '');
 }
 
 /** Finds an identifier with at least one digit after its label. */
@@ -70,12 +78,8 @@ export function findLabelledCode(
   patterns: LabelPatterns,
 ): ExtractedDetail | undefined {
   for (const value of listValues(rows, patterns)) {
-    const code = LEADING_CODE.exec(value.text)?.[0].replace(TRAILING_POINT, '') ?? '';
-    if (
-      code.length >= MIN_CODE_LENGTH &&
-      code.length <= MAX_VALUE_LENGTH &&
-      !DATE_SHAPE.test(code)
-    ) {
+    const code = readLeadingCode(value.text);
+    if (code.length >= MIN_CODE_LENGTH && code.length <= MAX_VALUE_LENGTH) {
       const isWholeValue = code === value.text.replace(TRAILING_POINT, '');
       return createDetail(code, isWholeValue && !CONFUSABLE_LETTER.test(code), [value]);
     }

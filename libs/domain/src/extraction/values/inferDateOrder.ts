@@ -1,7 +1,8 @@
 import { getDateOrder } from '../../dates/dateOrder';
+import { findRegion } from '../../text/findRegion';
 import { hasMatchingRow, type TextRow } from '../layout/groupRows';
 import { NUMERIC_DATE } from './datePatterns';
-import { findRegion, hasUsAddress } from './regions';
+import { hasUsAddress } from './regions';
 
 export interface DateOrderInference {
   isMonthFirst: boolean;
