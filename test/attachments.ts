@@ -34,16 +34,21 @@ export function loadOnlyCard({ store }: TestStore) {
   return store.dispatch(loadCardDetails(card.id));
 }
 
-/** Reads the only card's files, and names the sample document in each. */
-export async function listAttachedSamples(app: TestStore) {
-  const { fileSystem } = app.fakes;
-  const { attachments } = await loadOnlyCard(app);
+/** Names the sample document in each file. Rejects when a file is missing. */
+export async function readSampleNames(
+  { fakes: { fileSystem } }: TestDevice,
+  attachments: { localPath: string }[],
+) {
   const contents = await Promise.all(
     attachments.map(({ localPath }) =>
       fileSystem.readBytes(`${fileSystem.getDataDirectory()}/${localPath}`),
     ),
   );
   return contents.map((bytes) => readSampleTrailer(bytes)?.pages[0]);
+}
+
+export async function listAttachedSamples(app: TestStore) {
+  return readSampleNames(app, (await loadOnlyCard(app)).attachments);
 }
 
 /** Returns the top-level directory of each file in the data directory. */

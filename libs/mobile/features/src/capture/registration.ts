@@ -1,6 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { completeLaunch, enterForeground } from '../app/actions';
-import { enqueueCardWrite } from '../cards/cardWriteQueue';
 import type { FeatureContext } from '../store/types';
 import { recognizePendingAttachments } from './backgroundRecognition';
 import { deleteScheduledFiles } from './deleteFiles';
@@ -11,8 +10,9 @@ export const captureReducers = { speech: speechSlice.reducer };
 export function startCapture({ dispatch, startListening }: FeatureContext): void {
   startListening({
     actionCreator: completeLaunch,
-    // Only at launch is no editor open, whose new files may have no stored draft yet.
-    effect: () => dispatch(enqueueCardWrite(deleteScheduledFiles())),
+    // An open editor's new files may have no stored draft yet. This runs before an editor can
+    // open, so it does not wait in the queue of card writes.
+    effect: () => dispatch(deleteScheduledFiles()),
   });
   startListening({
     matcher: isAnyOf(completeLaunch, enterForeground),
