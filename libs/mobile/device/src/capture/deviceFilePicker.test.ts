@@ -14,15 +14,17 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: (error: object) => 'code' in error,
 }));
 
+const imageResizer = { resizeImage: jest.fn() };
+
 async function createPickerWithFile(directory: string, fileName: string) {
   const fileSystem = createFakeFileSystem(createFakeOutcomes());
   await fileSystem.createDirectory(directory);
   await fileSystem.writeBytes(`${directory}/${fileName}`, Uint8Array.of(1));
-  return { fileSystem, picker: createDeviceFilePicker(fileSystem) };
+  return { fileSystem, picker: createDeviceFilePicker(fileSystem, imageResizer) };
 }
 
 function createPicker() {
-  return createDeviceFilePicker(createFakeFileSystem(createFakeOutcomes()));
+  return createDeviceFilePicker(createFakeFileSystem(createFakeOutcomes()), imageResizer);
 }
 
 it('returns no files when the user cancels', async () => {
@@ -68,4 +70,41 @@ it('corrects the photo picker’s type "image/jpg"', async () => {
     .mockResolvedValue({ assets: [{ fileName: 'A1.jpg', type: 'image/jpg' }] });
 
   expect(await createPicker().pickFiles('photos', 1)).toMatchObject([{ mimeType: 'image/jpeg' }]);
+});
+
+it.each([
+  ['a 12-megapixel photo at its own size', 3_024, 4_032, 4_032],
+  ['a 48-megapixel photo at 12 megapixels', 8_064, 6_048, 4_032],
+  ['a scrolling screenshot without shrinking it', 1_000, 12_000, 12_096],
+])('re-encodes %s', async (_name, width, height, expectedMaxDimension) => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{ uri: 'file:///tmp/A1.jpg', type: 'image/jpeg', width, height }],
+  });
+  const [file] = await createPicker().pickFiles('photos', 1);
+
+  await file.transferTo('/target.jpg');
+
+  expect(imageResizer.resizeImage).toHaveBeenLastCalledWith(
+    '/tmp/A1.jpg',
+    '/target.jpg',
+    expectedMaxDimension,
+  );
+});
+
+it('reports a HEIC photo as the JPEG that it becomes', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [{ type: 'image/heic' }] });
+
+  expect(await createPicker().pickFiles('photos', 1)).toMatchObject([{ mimeType: 'image/jpeg' }]);
+});
+
+it('copies a PNG unchanged', async () => {
+  const { fileSystem, picker } = await createPickerWithFile('/tmp', 'A1.png');
+  jest
+    .mocked(launchImageLibrary)
+    .mockResolvedValue({ assets: [{ uri: 'file:///tmp/A1.png', type: 'image/png' }] });
+  const [file] = await picker.pickFiles('photos', 1);
+
+  await file.transferTo('/tmp/target.png');
+
+  expect(await fileSystem.readBytes('/tmp/target.png')).toEqual(Uint8Array.of(1));
 });

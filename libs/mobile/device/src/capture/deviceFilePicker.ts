@@ -1,5 +1,5 @@
 import { findFileType } from '@holdall/domain';
-import type { FilePicker, FileSystem, PickedFile } from '@holdall/services';
+import type { FilePicker, FileSystem, ImageResizer, PickedFile } from '@holdall/services';
 import {
   errorCodes,
   isErrorWithCode,
@@ -12,6 +12,9 @@ import { Platform } from 'react-native';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 
 const FILE_URI_PREFIX = 'file://';
+/** The formats in which a phone's camera records its location. */
+const CAMERA_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
+const MAX_PHOTO_PIXEL_COUNT = 4_032 * 3_024;
 
 function decodeFileUri(uri: string): string {
   return decodeURIComponent(uri.slice(FILE_URI_PREFIX.length));
@@ -48,6 +51,12 @@ async function pickPhotos(maxCount: number): Promise<Asset[]> {
   return assets ?? [];
 }
 
+/** Bounds the area and not the long side, so that a scrolling screenshot stays legible. */
+function getMaxDimension({ width = 1, height = 1 }: Asset): number {
+  const aspectRatio = Math.max(width, height, 1) / Math.max(Math.min(width, height), 1);
+  return Math.round(Math.sqrt(MAX_PHOTO_PIXEL_COUNT * aspectRatio));
+}
+
 /** Brings the content of a picked `uri` to `targetPath`. It works once for each pick. */
 export async function transferDocument(
   fileSystem: FileSystem,
@@ -71,7 +80,10 @@ export async function transferDocument(
   }
 }
 
-export function createDeviceFilePicker(fileSystem: FileSystem): FilePicker {
+export function createDeviceFilePicker(
+  fileSystem: FileSystem,
+  imageResizer: ImageResizer,
+): FilePicker {
   /** iOS always hands over a copy. On Android, a URI outside the cache is the user's own file. */
   async function deleteTemporaryCopy(uri: string): Promise<void> {
     const cacheUri = fileSystem.getFileUri(`${fileSystem.getCacheDirectory()}/`);
@@ -90,13 +102,21 @@ export function createDeviceFilePicker(fileSystem: FileSystem): FilePicker {
     };
   }
 
-  function describePhoto({ uri = '', fileName = '', type = '', fileSize }: Asset): PickedFile {
+  /** Re-encodes a camera photo, because the picker of iOS leaves its location in it. */
+  function describePhoto(asset: Asset): PickedFile {
+    const { uri = '', fileName = '', type = '', fileSize } = asset;
+    // iOS reports the unregistered type "image/jpg".
+    const mimeType = findFileType(fileName, type)?.mime ?? type;
+    const isCameraPhoto = CAMERA_MIME_TYPES.includes(mimeType);
     return {
-      // The picker generates the name, and iOS reports the unregistered type "image/jpg".
+      // The picker generates `fileName`.
       name: '',
-      mimeType: findFileType(fileName, type)?.mime ?? type,
+      mimeType: isCameraPhoto ? 'image/jpeg' : mimeType,
       reportedByteCount: fileSize,
-      transferTo: (targetPath) => fileSystem.copyFile(decodeFileUri(uri), targetPath),
+      transferTo: (targetPath) =>
+        isCameraPhoto
+          ? imageResizer.resizeImage(decodeFileUri(uri), targetPath, getMaxDimension(asset))
+          : fileSystem.copyFile(decodeFileUri(uri), targetPath),
       releaseFile: () => deleteTemporaryCopy(uri),
     };
   }

@@ -19,7 +19,7 @@ export function createCaptureServices(): CaptureServices & CaptureViews {
       requestPermission: () => VisionCamera.requestCameraPermission(),
     },
     documentViewer: deviceDocumentViewer,
-    filePicker: createDeviceFilePicker(deviceFileSystem),
+    filePicker: createDeviceFilePicker(deviceFileSystem, NativeDocuments),
     imageResizer: NativeDocuments,
     pdfReader: {
       countPages: (path) => NativeDocuments.countPdfPages(path),
