@@ -1,8 +1,17 @@
-import type { Field } from '../cards/card';
+import type { Field, FieldType } from '../cards/card';
 import { formatFieldInput, parseFieldInput } from '../cards/fields';
 
 /** The caption before a printed value: "Serial No: " in "Serial No: HW26-558201". */
 const PRINTED_CAPTION = /^[^:\d]{3,40}:\s*(?=\S)/;
+/** A caption without a colon. It counts only before a value that is complete without it. */
+const BARE_CAPTIONS: Partial<Record<FieldType, RegExp>> = {
+  /** "Valid until " before "18 October 2027" or "18/10/27". */
+  date: /^\D+\s(?=\d+(?:[./-]\w+[./-]|\w* \D{3,} )\d)/,
+  /** "TOTAL " before "£45.99". */
+  money: /^[^\d−–-]+\s(?=\S*\d[.,]\d\d\b)/,
+  /** "S/N ", "Serial No. " or "Policy number ". */
+  serial: /^(?:s\/n|\D+ (?:no|number))\.?\s+/i,
+};
 /** The full stop that dictation puts after "3 March 2030". */
 const TRAILING_FULL_STOP = /\.$/;
 /** A line break with its surrounding spaces: " \n". */
@@ -32,6 +41,7 @@ export function insertCapturedText(
     return appendText(value, text.trim(), ' ');
   }
   const line = joinIntoLine(text).replace(PRINTED_CAPTION, '').replace(TRAILING_FULL_STOP, '');
-  const result = parseFieldInput(type, line, locale);
+  const bareCaption = BARE_CAPTIONS[type];
+  const result = parseFieldInput(type, bareCaption ? line.replace(bareCaption, '') : line, locale);
   return result.ok ? formatFieldInput({ type, value: result.value }, locale) : line;
 }
