@@ -1,4 +1,4 @@
-import type { CardDraft, Category } from '@holdall/domain';
+import { GENERIC_TEMPLATE_ID, type CardDraft, type Category } from '@holdall/domain';
 import {
   prepareBlankDraft,
   prepareTemplateDraft,
@@ -19,8 +19,6 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ScanPanel } from '../scan/ScanPanel';
 import { CategoryGrid } from './CategoryGrid';
 import { TemplateList } from './TemplateList';
-
-const GENERIC_TEMPLATE_ID = 'detail';
 
 export function AddSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();

@@ -40,7 +40,8 @@ export function AttachmentGallery({
               <AppText
                 variant="caption"
                 color="secondaryText"
-                numberOfLines={2}
+                numberOfLines={1}
+                ellipsizeMode="middle"
                 style={styles.name}
               >
                 {attachment.displayName}

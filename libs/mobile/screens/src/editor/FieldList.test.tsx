@@ -105,3 +105,33 @@ it('turns a key date into a plain date', async () => {
 
   expect((await saveAndReadFields(app))[1].isKeyDate).toBe(false);
 });
+
+describe('"+2 years" counts from a date that is renamed "Bought on"', () => {
+  async function renameExpiryField() {
+    await openEditor();
+    await startField('Warranty ends', 'Date');
+    await pressButton('Add field');
+    await pressButton('Expiry date options');
+    await pressButton('Rename');
+    await enterText('Field name', 'Bought on');
+    await pressButton('Done');
+  }
+
+  it('at once', async () => {
+    await renameExpiryField();
+
+    await pressButton('Warranty ends: +2 years');
+
+    expect(screen.getByLabelText('Warranty ends')).toHaveDisplayValue('2 Jun 2030');
+  });
+
+  it('after it moves', async () => {
+    await renameExpiryField();
+    await pressButton('Bought on options');
+    await pressButton('Move up');
+
+    await pressButton('Warranty ends: +2 years');
+
+    expect(screen.getByLabelText('Warranty ends')).toHaveDisplayValue('2 Jun 2030');
+  });
+});

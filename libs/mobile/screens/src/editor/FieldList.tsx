@@ -8,7 +8,7 @@ import { selectDefaultCurrency, useAppSelector } from '@holdall/features';
 import { ActionButton } from '@holdall/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useServices } from '../common/services';
 import { FieldFormSheet, type FieldFormValues } from './FieldFormSheet';
 import { FieldInput } from './FieldInput';
@@ -23,7 +23,10 @@ export function FieldList({
   const { fields, append, move, remove } = useFieldArray<CardDraft, 'fields'>({ name: 'fields' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [focusKey, setFocusKey] = useState(initialFocusKey);
-  const termStartIndex = findTermStartIndex(fields);
+  const termStartIndex = useWatch<CardDraft, 'fields', CardDraft, number>({
+    name: 'fields',
+    compute: findTermStartIndex,
+  });
 
   function addField(values: FieldFormValues): void {
     const field = createField(

@@ -5,6 +5,7 @@ import {
   IconAction,
   SPACING,
   TextBox,
+  useIsLargeText,
   type TextBoxProps,
 } from '@holdall/ui';
 import Lock from 'lucide-react-native/icons/lock';
@@ -34,6 +35,7 @@ export function FieldValueControl({
   onChangeField,
   ...inputProps
 }: FieldValueControlProps): ReactElement {
+  const isLargeText = useIsLargeText();
   if (field.type === 'choice') {
     // A value stays selectable after its option has been removed.
     const options = new Set(
@@ -74,13 +76,13 @@ export function FieldValueControl({
   };
   if (field.type === 'money') {
     return (
-      <View style={styles.moneyRow}>
+      <View style={[styles.money, !isLargeText && styles.moneyRow]}>
         <CurrencySelect
           label={`${field.label} currency`}
           currency={field.currency}
           onChange={(currency) => onChangeField({ ...field, currency })}
         />
-        <TextBox {...textBoxProps} style={styles.amount} />
+        <TextBox {...textBoxProps} style={!isLargeText && styles.amount} />
       </View>
     );
   }
@@ -88,6 +90,7 @@ export function FieldValueControl({
 }
 
 const styles = StyleSheet.create({
-  moneyRow: { flexDirection: 'row', gap: SPACING.sm },
+  money: { gap: SPACING.sm },
+  moneyRow: { flexDirection: 'row' },
   amount: { flex: 1 },
 });

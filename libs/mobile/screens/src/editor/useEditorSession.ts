@@ -17,6 +17,7 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useServices } from '../common/services';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -52,8 +53,12 @@ export function useEditorSession(form: UseFormReturn<CardDraft>, cardId: string)
   usePreventRemove(form.formState.isDirty || hasStoredDraft, ({ data }) => {
     if (isExitAllowedRef.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (navigation.isFocused()) {
       setBlockedAction(data.action);
+    } else {
+      // Another screen would cover the prompt, so the form stays in the Vault as a draft.
+      flushDraft();
+      exitEditor(data.action);
     }
   });
 
@@ -83,15 +88,19 @@ export function useEditorSession(form: UseFormReturn<CardDraft>, cardId: string)
   }
 
   async function saveAndExit(validatedDraft: CardDraft): Promise<void> {
+    Keyboard.dismiss();
     setSaveFailure(undefined);
     // The draft outlives a failed or blocked save; a successful one deletes it.
     flushDraft();
     if ((await saveWithinLimit(validatedDraft)) === 'saved') {
       haptics.playEffect('success');
-      const action = isNewCard
-        ? StackActions.replace('CardDetail', { cardId })
-        : StackActions.pop();
-      exitEditor({ ...action, source: route.key, target: navigation.getState().key });
+      const { key: stackKey, routes } = navigation.getState();
+      const isOpenedFromTab = routes[1]?.key === route.key;
+      const action =
+        isNewCard || isOpenedFromTab
+          ? StackActions.replace('CardDetail', { cardId })
+          : StackActions.pop();
+      exitEditor({ ...action, source: route.key, target: stackKey });
     }
   }
 

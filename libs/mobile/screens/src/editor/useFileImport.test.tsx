@@ -6,7 +6,11 @@ import {
   buildTextFile,
   type FakeFile,
 } from '../../../../../dev/fakes/capture/sampleFiles';
-import { listAttachedSamples, loadOnlyCard } from '../../../../../test/attachments';
+import {
+  listAttachedSamples,
+  listDataFileLocations,
+  loadOnlyCard,
+} from '../../../../../test/attachments';
 import {
   enterText,
   openTab,
@@ -113,4 +117,41 @@ it('leaves no draft when the form changes during a slow save', async () => {
   await runAndSettle(finishDeletion);
 
   expect(selectDrafts(store.getState())).toEqual([]);
+});
+
+it('disables Save until the picker has delivered its files', async () => {
+  const { fakes } = await renderApp();
+  jest.spyOn(fakes.filePicker, 'pickFiles').mockReturnValue(new Promise(() => undefined));
+  await openTab('Add');
+  await pressButton('Import');
+
+  await pressButton('Photo library');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+describe('a link that arrives while the viewer covers the editor', () => {
+  async function sendLinkOverViewer() {
+    const app = await importIntoNewCard([buildSamplePdfFile('policy')]);
+    await pressButton('policy.pdf');
+    await pressButton('View');
+    await runAndSettle(() => app.fakes.launchActionQueue.sendLink('holdall://reminders'));
+    return app;
+  }
+
+  it('opens its destination', async () => {
+    await sendLinkOverViewer();
+
+    expect(screen.getByRole('tab', { name: /^Reminders/ })).toBeSelected();
+  });
+
+  it('keeps the card as a draft', async () => {
+    const { store } = await sendLinkOverViewer();
+
+    expect(selectDrafts(store.getState())).toMatchObject([{ title: 'policy' }]);
+  });
+
+  it('keeps the imported file', async () => {
+    expect(listDataFileLocations(await sendLinkOverViewer())).toEqual(['drafts']);
+  });
 });

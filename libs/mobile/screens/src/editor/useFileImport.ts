@@ -25,7 +25,7 @@ import { useAsyncAction } from '../common/useAsyncAction';
 const MAX_PICKED_FILE_COUNT = 20;
 
 export interface FileImport {
-  /** Defined while files are copied and checked. */
+  /** Defined while files are picked, copied and checked. */
   progress: ImportProgress | undefined;
   notices: string[];
   dismissNotices: () => void;
@@ -99,9 +99,11 @@ export function useFileImport(form: UseFormReturn<CardDraft>, cardId: string): F
     notices,
     dismissNotices: () => setNotices([]),
     pickFiles: (source) =>
-      runImport(() =>
-        dispatch(pickAttachments(cardId, source, MAX_PICKED_FILE_COUNT, setProgress)),
-      ),
+      runImport(() => {
+        // The photo picker closes before it has downloaded and converted its files.
+        setProgress({ fileIndex: 0, fileCount: 1 });
+        return dispatch(pickAttachments(cardId, source, MAX_PICKED_FILE_COUNT, setProgress));
+      }),
     receiveFiles: (files) =>
       runImport(() => dispatch(attachIncomingFiles(cardId, files, setProgress))),
     addAttachments: (attachments) => runImport(async () => ({ attachments, notices: [] })),

@@ -82,6 +82,17 @@ it('appends the photos to a saved card', async () => {
   expect(await listAttachedSamples(app)).toEqual(['note', 'receipt', 'passport']);
 });
 
+it('shows the saved card that received the photos', async () => {
+  const app = await openReview(2);
+  await runAndSettle(() => saveCardWithFiles(app, []));
+
+  await pressButton('Add to a saved card');
+  await pressButton('Dishwasher');
+  await pressButton('Save');
+
+  expect(screen.getByText('Attachments · 2')).toBeOnTheScreen();
+});
+
 it('returns the photos to the editor that opened it', async () => {
   const app = await renderApp({ plan: 'plus' });
   await openTemplate('IDs', 'Passport');
@@ -132,4 +143,14 @@ it('keeps the photos in a draft when the process is killed', async () => {
   await pressButton(/^Untitled card/);
 
   expect(screen.getAllByHintText('Opens the attachment’s options')).toHaveLength(2);
+});
+
+it('keeps the photos in a draft when a link closes the viewer above the batch', async () => {
+  const app = await renderApp({ plan: 'plus' });
+  await captureBatch(2);
+  await pressButton('Photo 1');
+
+  await runAndSettle(() => app.fakes.launchActionQueue.sendLink('holdall://reminders'));
+
+  expect(listDataFileLocations(app)).toEqual(['drafts', 'drafts']);
 });

@@ -48,9 +48,12 @@ export function useBatchSession(): BatchSession {
   }
 
   usePreventRemove(photos.length > 0, ({ data }) => {
-    // The review of one card per photo closes this screen from above it.
-    if (isExitAllowedRef.current || !navigation.isFocused()) {
+    // BatchScanReviewScreen dispatches POP_TO_TOP once it has saved its cards.
+    if (isExitAllowedRef.current || data.action.type === 'POP_TO_TOP') {
       exitSession(data.action);
+    } else if (!navigation.isFocused()) {
+      // Another screen would cover the prompt, so the photos stay in the Vault as a draft.
+      navigation.dispatch(data.action);
     } else if (isReviewing) {
       setIsReviewing(false);
     } else {
