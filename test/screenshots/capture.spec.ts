@@ -114,6 +114,11 @@ defineScreenshot('capture-import-refused', EMPTY_VAULT, async (page) => {
 
 defineScreenshot('capture-editor-attachments', EMPTY_VAULT, importSampleFiles);
 
+defineScreenshot('capture-attachment-menu', EMPTY_VAULT, async (page) => {
+  await importSampleFiles(page);
+  await pressButton(page, 'Packing list.txt');
+});
+
 defineScreenshot('capture-gallery', EMPTY_VAULT, async (page) => {
   await importSampleFiles(page);
   await pressButton(page, 'Save');
@@ -153,7 +158,6 @@ for (const photoCount of [0, 3, 20]) {
 
 for (const [name, ...buttonNames] of [
   ['capture-batch-review', 'Review'],
-  ['capture-attachment-menu', 'Review', 'Photo 2'],
   ['capture-batch-card-picker', 'Review', 'Add to a saved card'],
   ['capture-batch-discard', 'Close'],
 ]) {
