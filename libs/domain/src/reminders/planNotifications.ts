@@ -46,6 +46,15 @@ function compareCandidates(left: Candidate, right: Candidate): number {
   );
 }
 
+/** Keeps at least one more than can fit. Sorting the strings alone avoids most comparator calls. */
+function takeEarliestCandidates(candidates: Candidate[]): Candidate[] {
+  const fireTimes = candidates.map(({ occurrence }) => occurrence.fireAt).sort();
+  const cutoffFireAt = fireTimes[MAX_PENDING_NOTIFICATIONS];
+  return candidates
+    .filter(({ occurrence }) => cutoffFireAt === undefined || occurrence.fireAt <= cutoffFireAt)
+    .sort(compareCandidates);
+}
+
 function listNextCandidates(reminders: readonly Reminder[], context: ScheduleContext): Candidate[] {
   const candidates: Candidate[] = [];
   for (const reminder of reminders) {
@@ -56,7 +65,7 @@ function listNextCandidates(reminders: readonly Reminder[], context: ScheduleCon
       candidates.push({ reminder, occurrence });
     }
   }
-  return candidates.sort(compareCandidates);
+  return takeEarliestCandidates(candidates);
 }
 
 /** Lists one more repeat of each reminder than can fit, so that an overflow is detected. */
