@@ -73,6 +73,12 @@ defineScreenshot('reminder-form-repeat', {}, async (page) => {
   await enterText(page, 'Months between reminders', '3');
 });
 
+defineScreenshot('reminder-form-key-date-repeat', {}, async (page) => {
+  await openForm(page, /^Boiler/);
+  await selectOption(page, 'Yearly');
+  await enterText(page, 'Years between reminders', '2');
+});
+
 defineScreenshot('reminder-form-invalid', {}, async (page) => {
   await openForm(page, /^Boiler/);
   await enterText(page, 'Days before', '400');

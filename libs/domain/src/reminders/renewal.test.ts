@@ -1,5 +1,5 @@
 import { buildField, buildKeyDateField } from '../../../../test/builders';
-import { buildPassport } from '../../../../test/reminders';
+import { buildPassport, buildReminder } from '../../../../test/reminders';
 import {
   applyRenewal,
   buildRenewalFormSchema,
@@ -31,7 +31,19 @@ it.each([
     '2028-01-09',
   ],
 ])('suggests %s', (_description, templateId, field, expectedDate) => {
-  expect(suggestRenewalDate({ templateId }, field, '2027-01-09')).toBe(expectedDate);
+  expect(suggestRenewalDate({ templateId }, field, [], '2027-01-09')).toBe(expectedDate);
+});
+
+it.each([
+  ['fired', '2027-01-29', '2027-02-28'],
+  ['fired', '2027-04-29', '2027-05-29'],
+  ['scheduled', '2027-01-29', '2027-02-28'],
+  ['scheduled', '2027-04-29', '2027-04-29'],
+] as const)('with a monthly reminder %s for %s suggests %s', (state, dueDate, expectedDate) => {
+  const card = buildPassport('2027-01-29');
+  const reminder = { ...buildReminder(card, { repeat: 'monthly' }), state, dueDate };
+
+  expect(suggestRenewalDate(card, card.fields[1], [reminder], '2027-01-09')).toBe(expectedDate);
 });
 
 it('keeps earlier dates, latest first', () => {

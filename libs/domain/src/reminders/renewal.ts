@@ -7,7 +7,13 @@ import { parseLocalizedDate } from '../dates/parseLocalizedDate';
 import type { ParseResult } from '../parseResult';
 import { findTemplate } from '../templates';
 import { findDateField } from './describeReminder';
-import { countCalendarMonthsBetween } from './occurrences';
+import {
+  countCalendarMonthsBetween,
+  findRepeatDateAfter,
+  getCurrentOccurrence,
+  getReminderRule,
+} from './occurrences';
+import type { Reminder } from './reminder';
 
 const DEFAULT_TERM_MONTHS = 12;
 /** "Policy number", "Permit no."; not "Phone number". */
@@ -50,12 +56,32 @@ function getTermMonths(card: Pick<CardSummary, 'templateId'>, field: Field): num
     : (templateTermMonths ?? DEFAULT_TERM_MONTHS);
 }
 
-/** Returns one term after the field's date, or after `today` when that would have passed too. */
+/** Returns the first date of a repeating `reminder` that is after its field's and not announced. */
+function findNextSeriesDate(reminder: Reminder): CalendarDate | undefined {
+  const rule = getReminderRule(reminder);
+  const { dueDate } = getCurrentOccurrence(reminder);
+  return reminder.state === 'scheduled' && dueDate > rule.anchorDate
+    ? dueDate
+    : findRepeatDateAfter(rule, dueDate);
+}
+
+/**
+ * Returns one term after the field's date, or after `today` when that would have passed too. A
+ * repeating reminder of the field sets the term, because a later date would skip its repeats.
+ */
 export function suggestRenewalDate(
   card: Pick<CardSummary, 'templateId'>,
   field: Field,
+  cardReminders: readonly Reminder[],
   today: CalendarDate,
 ): CalendarDate {
+  const [seriesDate] = cardReminders
+    .filter(({ fieldKey }) => fieldKey === field.key)
+    .flatMap((reminder) => findNextSeriesDate(reminder) ?? [])
+    .sort();
+  if (seriesDate !== undefined) {
+    return seriesDate;
+  }
   const termMonths = getTermMonths(card, field);
   const date = addCalendarMonths(field.value, termMonths);
   return date > today ? date : addCalendarMonths(today, termMonths);

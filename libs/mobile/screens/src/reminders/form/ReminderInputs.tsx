@@ -17,6 +17,9 @@ import { DateFieldOptions } from './DateFieldOptions';
 
 const INTEGER_INPUT_PROPS = { inputMode: 'numeric', selectTextOnFocus: true } as const;
 
+const KEY_DATE_REPEAT_HINT =
+  'The date itself repeats, like a bill or a birthday. For more warnings about one date, add another reminder.';
+
 const REPEAT_OPTIONS: { repeat: Reminder['repeat']; label: string }[] = [
   { repeat: 'none', label: 'Never' },
   { repeat: 'monthly', label: 'Monthly' },
@@ -101,9 +104,11 @@ export function DateInputs({ card }: { card: CardSummary }): ReactElement {
 
 export function RepeatInputs(): ReactElement {
   const { field } = useController<ReminderFormValues, 'repeat'>({ name: 'repeat' });
+  const fieldKey = useWatch<ReminderFormValues, 'fieldKey'>({ name: 'fieldKey' });
+  const isKeyDateRepeated = fieldKey !== OWN_DATE_KEY && field.value !== 'none';
   return (
     <>
-      <FormControl label="Repeat">
+      <FormControl label="Repeat" hint={isKeyDateRepeated ? KEY_DATE_REPEAT_HINT : undefined}>
         <ChipGroup>
           {REPEAT_OPTIONS.map(({ repeat, label }) => (
             <FilterChip

@@ -6,11 +6,15 @@ import {
   parseLocalizedDate,
   suggestRenewalDate,
   type CardSummary,
-  type DateContext,
   type Field,
   type RenewalFormValues,
 } from '@holdall/domain';
-import { selectDateContext, selectLocale, useAppSelector } from '@holdall/features';
+import {
+  selectCardReminders,
+  selectDateContext,
+  selectLocale,
+  useAppSelector,
+} from '@holdall/features';
 import { FormControl, ListGroup, StatusBadge } from '@holdall/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -26,13 +30,16 @@ import { FormSummary } from './FormSummary';
 import { useSaveRenewal } from './useSaveRenewal';
 import { validateForm } from './validateForm';
 
-function suggestDateText(
-  card: CardSummary,
-  fieldKey: string,
-  { today, locale }: DateContext,
-): string {
-  const field = findDateField(card, fieldKey);
-  return field ? formatCalendarDate(suggestRenewalDate(card, field, today), locale) : '';
+/** Returns a function that gives the suggested new date of `fieldKey`, as input text. */
+function useDateSuggestion(card: CardSummary): (fieldKey: string) => string {
+  const { today, locale } = useAppSelector(selectDateContext);
+  const reminders = useAppSelector((state) => selectCardReminders(state, card.id));
+  return (fieldKey) => {
+    const field = findDateField(card, fieldKey);
+    return field
+      ? formatCalendarDate(suggestRenewalDate(card, field, reminders, today), locale)
+      : '';
+  };
 }
 
 function RenewalPreview({ cardTitle }: { cardTitle: string }): ReactElement {
@@ -68,16 +75,14 @@ function NumberInput({ field }: { field: Field }): ReactElement {
 }
 
 function RenewalForm({ card, fieldKey }: { card: CardSummary; fieldKey: string }): ReactElement {
-  const dateContext = useAppSelector(selectDateContext);
+  const locale = useAppSelector(selectLocale);
+  const suggestDateText = useDateSuggestion(card);
   const saveRenewal = useSaveRenewal(card.id);
-  const resolver = useMemo(
-    () => zodResolver(buildRenewalFormSchema(card, dateContext.locale)),
-    [card, dateContext],
-  );
+  const resolver = useMemo(() => zodResolver(buildRenewalFormSchema(card, locale)), [card, locale]);
   const form = useForm({
     defaultValues: {
       fieldKey,
-      dateText: suggestDateText(card, fieldKey, dateContext),
+      dateText: suggestDateText(fieldKey),
       numberText: '',
     },
     resolver,
@@ -88,7 +93,7 @@ function RenewalForm({ card, fieldKey }: { card: CardSummary; fieldKey: string }
 
   function selectField({ key }: Field): void {
     form.setValue('fieldKey', key);
-    form.setValue('dateText', suggestDateText(card, key, dateContext), { shouldValidate: true });
+    form.setValue('dateText', suggestDateText(key), { shouldValidate: true });
   }
 
   async function submitForm(): Promise<boolean> {
