@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { compareStrings } from '../text/compareStrings';
 import type { CardSummary } from './card';
+import { diffCards } from './diffCards';
 import { findPrimaryKeyDate } from './keyDates';
 
 type GroupName = 'upcoming' | 'expired' | 'undated';
@@ -54,27 +55,6 @@ export function groupCards(cards: readonly CardSummary[], today: CalendarDate): 
     upcoming: listGroup('upcoming'),
     expired: listGroup('expired'),
     undated: listGroup('undated'),
-  };
-}
-
-/** Returns what remains of each list without their common prefix and suffix. */
-function diffCards(
-  previousCards: readonly CardSummary[],
-  cards: readonly CardSummary[],
-): { removedCards: CardSummary[]; addedCards: CardSummary[] } {
-  let start = 0;
-  let previousEnd = previousCards.length;
-  let end = cards.length;
-  while (start < end && previousCards[start] === cards[start]) {
-    start += 1;
-  }
-  while (start < end && previousCards[previousEnd - 1] === cards[end - 1]) {
-    previousEnd -= 1;
-    end -= 1;
-  }
-  return {
-    removedCards: previousCards.slice(start, previousEnd),
-    addedCards: cards.slice(start, end),
   };
 }
 

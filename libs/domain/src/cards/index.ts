@@ -3,6 +3,7 @@ export * from './cardDraft';
 export * from './categories';
 export * from './dateSuggestions';
 export * from './describeCard';
+export * from './diffCards';
 export * from './fieldForm';
 export * from './fields';
 export * from './groupCards';

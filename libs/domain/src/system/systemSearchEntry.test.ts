@@ -4,7 +4,7 @@ import {
   buildKeyDateField,
   buildSerialField,
 } from '../../../../test/builders';
-import { buildSystemSearchEntry } from './systemSearchEntry';
+import { buildSystemSearchEntry, listRecentlyUpdatedCards } from './systemSearchEntry';
 
 const FORMAT = { locale: 'en-GB', isTitleOnly: false };
 
@@ -30,4 +30,19 @@ it.each([
   const card = buildCard({ templateId: 'product', fields: [field] });
 
   expect(buildSystemSearchEntry(card, FORMAT).description).toBe('');
+});
+
+it.each([
+  { years: ['2021', '2022', '2023', '2024'], maxCount: 2, expected: ['2023', '2024'] },
+  { years: ['2024', '2023', '2022', '2021'], maxCount: 2, expected: ['2023', '2024'] },
+  { years: ['2021', '2025', '2022', '2024', '2023'], maxCount: 2, expected: ['2024', '2025'] },
+  { years: ['2021', '2022'], maxCount: 0, expected: [] },
+])('lists the $maxCount newest of the cards updated in $years', ({ years, maxCount, expected }) => {
+  const cards = years.map((year) =>
+    buildCard({ title: year, updatedAt: `${year}-01-01T00:00:00.000Z` }),
+  );
+
+  const recentCards = listRecentlyUpdatedCards(cards, maxCount);
+
+  expect(recentCards.map((card) => card.title).sort()).toEqual(expected);
 });

@@ -20,6 +20,10 @@ const ENTRY_VERSION = 1;
 /** Keeps the sum of the checksum and one more card within the safe integers. */
 const CHECKSUM_MODULUS = 2 ** 48;
 
+function compareNewestFirst(left: CardSummary, right: CardSummary): number {
+  return compareStrings(right.updatedAt, left.updatedAt) || compareStrings(left.id, right.id);
+}
+
 /** Returns the `maxCount` most recently updated cards, in no particular order. */
 export function listRecentlyUpdatedCards(
   cards: readonly CardSummary[],
@@ -28,12 +32,17 @@ export function listRecentlyUpdatedCards(
   if (cards.length <= maxCount) {
     return cards;
   }
-  return [...cards]
-    .sort(
-      (left, right) =>
-        compareStrings(right.updatedAt, left.updatedAt) || compareStrings(left.id, right.id),
-    )
-    .slice(0, maxCount);
+  // This runs after every edit, so it makes one pass instead of sorting the vault.
+  const recentCards = cards.slice(0, maxCount).sort(compareNewestFirst);
+  for (const card of cards.slice(maxCount)) {
+    const oldestCard = recentCards.at(-1);
+    if (oldestCard && compareNewestFirst(card, oldestCard) < 0) {
+      const index = recentCards.findIndex((recentCard) => compareNewestFirst(card, recentCard) < 0);
+      recentCards.splice(index, 0, card);
+      recentCards.pop();
+    }
+  }
+  return recentCards;
 }
 
 /** Leaves out the fields that the user added, whose labels the sensitivity rule may not recognise. */

@@ -1,6 +1,7 @@
 import {
   buildSystemSearchEntry,
   computeSystemSearchCheckpoint,
+  diffCards,
   type CardSummary,
   type SystemSearchFormat,
 } from '@holdall/domain';
@@ -56,9 +57,10 @@ export async function writeSystemSearch(
   if (!previousContent || !isSameFormat(previousContent.format, content.format)) {
     return ensureContent(systemSearch, content);
   }
-  const unmatchedCards = new Map(previousContent.cards.map((card) => [card.id, card]));
+  const { removedCards, addedCards } = diffCards(previousContent.cards, content.cards);
+  const unmatchedCards = new Map(removedCards.map((card) => [card.id, card]));
   const changedCards: CardSummary[] = [];
-  for (const card of content.cards) {
+  for (const card of addedCards) {
     const previousCard = unmatchedCards.get(card.id);
     unmatchedCards.delete(card.id);
     if (previousCard?.title !== card.title || previousCard.fields !== card.fields) {
