@@ -5,7 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 
-const THUMBNAIL_SIZE = { width: 100, height: 124 };
+const THUMBNAIL_SIZE = { width: 112, height: 140 };
 
 /** A saved card's thumbnails. Each opens the viewer. */
 export function AttachmentGallery({
