@@ -20,6 +20,9 @@ const ENTRY_VERSION = 1;
 /** Keeps the sum of the checksum and one more card within the safe integers. */
 const CHECKSUM_MODULUS = 2 ** 48;
 
+/** Cards are immutable, so after an edit only one timestamp is parsed. */
+const checksumsByCard = new WeakMap<CardSummary, number>();
+
 function compareNewestFirst(left: CardSummary, right: CardSummary): number {
   return compareStrings(right.updatedAt, left.updatedAt) || compareStrings(left.id, right.id);
 }
@@ -62,14 +65,23 @@ export function buildSystemSearchEntry(
   return { cardId: card.id, title, description };
 }
 
+function getCardChecksum(card: CardSummary): number {
+  let checksum = checksumsByCard.get(card);
+  if (checksum === undefined) {
+    checksum = parseInt(card.id.slice(0, 8), 16) + Date.parse(card.updatedAt);
+    checksumsByCard.set(card, checksum);
+  }
+  return checksum;
+}
+
 /** Identifies the entries of `cards` without building them. The order of `cards` has no effect. */
 export function computeSystemSearchCheckpoint(
   cards: readonly CardSummary[],
   { locale, isTitleOnly }: SystemSearchFormat,
 ): string {
   let checksum = 0;
-  for (const { id, updatedAt } of cards) {
-    checksum = (checksum + parseInt(id.slice(0, 8), 16) + Date.parse(updatedAt)) % CHECKSUM_MODULUS;
+  for (const card of cards) {
+    checksum = (checksum + getCardChecksum(card)) % CHECKSUM_MODULUS;
   }
   return [ENTRY_VERSION, locale, isTitleOnly, cards.length, checksum].join(':');
 }
