@@ -2,8 +2,7 @@ import type { OperationName } from '@holdall/domain';
 import { reportFailure, useAppDispatch, type AppThunk } from '@holdall/features';
 import { useEffect, useState } from 'react';
 
-export type ThunkResult<Value> =
-  { status: 'loading' | 'failed' } | { status: 'ready'; value: Value };
+type ThunkResult<Value> = { status: 'loading' | 'failed' } | { status: 'ready'; value: Value };
 
 /** Runs `thunk`, which must be memoized, and reports a failure under `operation`. */
 export function useThunkResult<Value>(

@@ -18,7 +18,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { IntroductionPanel } from './IntroductionPanel';
 import { INTRODUCTION_PANELS } from './introductionPanels';
 import { PageIndicator } from './PageIndicator';
-import { useHardwareBack } from './useHardwareBack';
+import { useAndroidBackHandler } from './useAndroidBackHandler';
 
 const SWIPE_START_DISTANCE = 10;
 
@@ -53,7 +53,7 @@ export function IntroductionStep({ onFinish }: { onFinish: () => void }): ReactE
     }
   }
 
-  useHardwareBack(panelIndex === 0 ? undefined : () => showPanel(panelIndex - 1));
+  useAndroidBackHandler(panelIndex === 0 ? undefined : () => showPanel(panelIndex - 1));
 
   return (
     <ScreenLayout>

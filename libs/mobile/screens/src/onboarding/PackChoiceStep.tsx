@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { SAVE_CHOICES_OPTIONS } from '../packs/saveChoicesOptions';
 import { PackChoiceList } from './PackChoiceList';
-import { useHardwareBack } from './useHardwareBack';
+import { useAndroidBackHandler } from './useAndroidBackHandler';
 
 interface PackChoiceStepProps {
   packIds: readonly string[];
@@ -27,7 +27,7 @@ export function PackChoiceStep({ packIds, onChange, onBack }: PackChoiceStepProp
   const [finishOnboarding, isFinishing] = useAsyncAction(SAVE_CHOICES_OPTIONS, () =>
     dispatch(completeOnboarding(packIds)),
   );
-  useHardwareBack(onBack);
+  useAndroidBackHandler(onBack);
 
   return (
     <ScreenLayout>

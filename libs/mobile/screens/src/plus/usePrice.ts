@@ -2,7 +2,7 @@ import { reportFailure, useAppDispatch } from '@holdall/features';
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../common/services';
 
-export type PriceState = { status: 'loading' | 'unavailable' } | { status: 'loaded'; text: string };
+type PriceState = { status: 'loading' | 'unavailable' } | { status: 'loaded'; text: string };
 
 /** Asks the store for the price of Plus on mount. */
 export function usePrice(): [price: PriceState, reloadPrice: () => void] {

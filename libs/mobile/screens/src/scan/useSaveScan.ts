@@ -7,6 +7,7 @@ import {
   type Scan,
   type ScanPlan,
 } from '@holdall/features';
+import { useRetryAfterUpgrade } from '../plus/useRetryAfterUpgrade';
 import { useUpgradeRequest } from '../plus/useUpgradeRequest';
 import { useAddKeyDateReminder } from '../reminders/useAddKeyDateReminder';
 
@@ -19,6 +20,7 @@ type SaveReviewedScan = (
 export function useSaveScan(): SaveReviewedScan {
   const { dispatch, getState } = useAppStore();
   const requestUpgrade = useUpgradeRequest();
+  const retryAfterUpgrade = useRetryAfterUpgrade();
   const addReminder = useAddKeyDateReminder();
 
   /** Stops at a declined Upgrade, so that a second offer does not open it again. */
@@ -33,10 +35,7 @@ export function useSaveScan(): SaveReviewedScan {
 
   return async (scan, { updatedCard, reminderOffers }) => {
     const cardId = updatedCard?.id ?? scan.attachment.cardId;
-    let result = await dispatch(saveScan(scan, updatedCard?.id));
-    if (result === 'cardLimitReached' && (await requestUpgrade('cards'))) {
-      result = await dispatch(saveScan(scan, updatedCard?.id));
-    }
+    const result = await retryAfterUpgrade(() => dispatch(saveScan(scan, updatedCard?.id)));
     if (result === 'saved') {
       await addAcceptedReminders(cardId, reminderOffers);
     }

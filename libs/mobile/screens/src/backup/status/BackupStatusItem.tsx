@@ -26,8 +26,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlusBadge } from '../../plus/PlusBadge';
 import { useUpgradeRequest } from '../../plus/useUpgradeRequest';
 
-const ICON_SIZE = 40;
-const BACKUP_ICON = <CategoryIcon icon={CloudUpload} tint="teal" size={ICON_SIZE} />;
+const BACKUP_ICON_SIZE = 40;
+const BACKUP_ICON = <CategoryIcon icon={CloudUpload} tint="teal" size={BACKUP_ICON_SIZE} />;
 
 function BackupProgressItem({ percent }: { percent: number }): ReactElement {
   const dispatch = useAppDispatch();
@@ -116,7 +116,7 @@ export function BackupStatusItem({ isLocked }: { isLocked: boolean }): ReactElem
 const styles = StyleSheet.create({
   // The track starts under the title.
   progress: {
-    paddingLeft: SPACING.lg + ICON_SIZE + SPACING.md,
+    paddingLeft: SPACING.lg + BACKUP_ICON_SIZE + SPACING.md,
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.lg,
   },

@@ -20,7 +20,7 @@ const PROBLEM_TEXTS = {
   },
 };
 
-export type CameraProblem = keyof typeof PROBLEM_TEXTS;
+type CameraProblem = keyof typeof PROBLEM_TEXTS;
 
 interface CameraProblemViewProps {
   problem: CameraProblem;

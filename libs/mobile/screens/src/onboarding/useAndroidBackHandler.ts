@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Onboarding is the only route in the stack, so without `onBack` Android's Back closes the app. */
-export function useHardwareBack(onBack: (() => void) | undefined): void {
+export function useAndroidBackHandler(onBack: (() => void) | undefined): void {
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android' || !onBack) {
