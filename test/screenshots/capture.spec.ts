@@ -59,7 +59,7 @@ for (const camera of ['denied', 'missing', 'failed']) {
 for (const [textRecognition, message] of [
   ['pending', 'Reading the text…'],
   ['noText', 'No text found'],
-  ['failed', 'The text couldn’t be read'],
+  ['failed', 'Couldn’t read the text'],
 ]) {
   const parameters = { ...EMPTY_VAULT, textRecognition, cameraDocument: 'receipt' };
   defineScreenshot(`capture-recognition-${textRecognition}`, parameters, async (page) => {

@@ -13,6 +13,7 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../common/services';
 import { useAsyncAction } from '../common/useAsyncAction';
+import { CameraNotice } from './camera/CameraNotice';
 import { CameraProblemView } from './camera/CameraProblemView';
 import { ShutterBar } from './camera/ShutterBar';
 import { useCameraPermission } from './camera/useCameraPermission';
@@ -22,23 +23,25 @@ import { DarkScreen } from './DarkScreen';
 
 interface CameraCaptureProps {
   title: string;
-  hint?: string;
+  hint: string;
   /** Covers the preview and disables the shutter. */
   busyMessage?: string;
   isShutterDisabled?: boolean;
+  /** Why the last photo or import failed. The next photo replaces them. */
+  notices: string[];
   /** Shown between the preview and the shutter. */
   children?: ReactNode;
   /** Shown beside the shutter. With `children`, it stays when the camera cannot be used. */
   trailingAction?: ReactNode;
+  onNoticesChange: (notices: string[]) => void;
   /** Receives a temporary file for createPhotoAttachment. A rejection is reported to the user. */
   onCapture: (photoPath: string) => Promise<void>;
-  onClose: () => void;
   onImport?: () => void;
 }
 
 /** A whole camera screen, with its permission request and its failure states. */
 export function CameraCapture(props: CameraCaptureProps): ReactElement {
-  const { title, hint, busyMessage, onClose, onImport } = props;
+  const { title, hint, busyMessage, notices, onNoticesChange, onImport } = props;
   const dispatch = useAppDispatch();
   const { CameraView, haptics } = useServices();
   const permission = useCameraPermission();
@@ -56,9 +59,14 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
   );
 
   const [capturePhoto, isCapturing] = useAsyncAction(
-    { operation: 'capturePhoto', failureMessage: 'The photo wasn’t saved.' },
+    {
+      operation: 'capturePhoto',
+      failureMessage: 'Couldn’t save the photo.',
+      onFailure: (message) => onNoticesChange([message]),
+    },
     async () => {
       if (cameraRef.current) {
+        onNoticesChange([]);
         haptics.playEffect('selection');
         await props.onCapture(await cameraRef.current.capturePhoto());
       }
@@ -69,7 +77,8 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
   if (state === 'denied' || state === 'missing' || state === 'failed') {
     return (
       <DarkScreen>
-        <CloseHeader title={title} onClose={onClose} />
+        <CloseHeader title={title} />
+        <CameraNotice messages={notices} />
         <CameraProblemView
           problem={state}
           onRetry={() => setStatus({ state: 'starting' })}
@@ -100,7 +109,8 @@ export function CameraCapture(props: CameraCaptureProps): ReactElement {
   const isBusy = isCapturing || busyMessage !== undefined;
   return (
     <DarkScreen>
-      <CloseHeader title={title} trailing={torchButton} onClose={onClose} />
+      <CloseHeader title={title} trailing={torchButton} />
+      <CameraNotice messages={notices} />
       <Viewfinder hint={hint} busyMessage={busyMessage}>
         {permission === 'granted' && (
           <CameraView

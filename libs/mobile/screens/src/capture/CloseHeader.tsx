@@ -2,19 +2,20 @@ import { AppText, IconAction, MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } f
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCloseScreen } from '../navigation/BackAction';
 
 interface CloseHeaderProps {
   title: string;
   /** One IconAction. */
   trailing?: ReactNode;
-  onClose: () => void;
 }
 
 /** The header of a DarkScreen. */
-export function CloseHeader({ title, trailing, onClose }: CloseHeaderProps): ReactElement {
+export function CloseHeader({ title, trailing }: CloseHeaderProps): ReactElement {
+  const closeScreen = useCloseScreen();
   return (
     <View style={styles.header}>
-      <IconAction icon={X} label="Close" color="text" iconSize={24} onPress={onClose} />
+      <IconAction icon={X} label="Close" color="text" iconSize={24} onPress={closeScreen} />
       <AppText
         role="heading"
         font="semibold"

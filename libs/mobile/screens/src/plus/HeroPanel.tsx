@@ -2,7 +2,7 @@ import { createThemedStyles, SPACING } from '@holdall/ui';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-/** The large navy panel of Upgrade and onboarding, with an accent circle in its corner. */
+/** A large navy panel with an accent circle in its corner. */
 export function HeroPanel({ children, style, ...viewProps }: ViewProps): ReactElement {
   const styles = useStyles();
   return (

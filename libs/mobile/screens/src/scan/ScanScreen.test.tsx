@@ -227,6 +227,17 @@ describe('sources', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it('disables the shutter during an import', async () => {
+    const { fakes } = await renderApp();
+    jest.spyOn(fakes.filePicker, 'pickFiles').mockReturnValue(new Promise(() => undefined));
+    await openScanCamera();
+
+    await pressButton('Import instead');
+    await pressButton('Files');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  });
+
   it('explains a locked PDF', async () => {
     await importDocument(buildLockedPdfFile());
 

@@ -1,9 +1,9 @@
 import { createUnrecognizedDraft } from '@holdall/domain';
 import { discardScanFiles, storeScanDraft, useAppDispatch, type Scan } from '@holdall/features';
 import { useState, type ReactElement } from 'react';
+import { ScanProblemSheet } from '../capture/ScanProblemSheet';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ScanCamera } from './ScanCamera';
-import { ScanProblemSheet } from './ScanProblemSheet';
 import { SingleScanReview } from './SingleScanReview';
 
 /** Scan it: the camera, then the review of what it read. */

@@ -1,6 +1,7 @@
-import { AppText, createThemedStyles, RADII, SPACING, type AppTextProps } from '@holdall/ui';
+import { AppText, RADII, SPACING, type AppTextProps } from '@holdall/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { HeroPanel } from '../plus/HeroPanel';
 
 interface HelpPictureProps {
   /** Replaces the picture's content for a screen reader. */
@@ -10,12 +11,10 @@ interface HelpPictureProps {
 
 /** The frame of a drawing of the phone's own interface. */
 export function HelpPicture({ description, children }: HelpPictureProps): ReactElement {
-  const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={description} style={styles.frame}>
-      <View style={styles.circle} />
+    <HeroPanel accessible role="img" aria-label={description} style={styles.frame}>
       <View style={styles.content}>{children}</View>
-    </View>
+    </HeroPanel>
   );
 }
 
@@ -24,23 +23,7 @@ export function PictureText(props: AppTextProps): ReactElement {
   return <AppText allowFontScaling={false} {...props} />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
-    alignItems: 'center',
-    overflow: 'hidden',
-    padding: SPACING.lg,
-    borderRadius: RADII.panel,
-    backgroundColor: colors.panel,
-  },
-  circle: {
-    position: 'absolute',
-    top: -110,
-    right: -80,
-    width: 280,
-    height: 280,
-    borderRadius: RADII.round,
-    opacity: 0.16,
-    backgroundColor: colors.accentFill,
-  },
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', padding: SPACING.lg, borderRadius: RADII.panel },
   content: { gap: SPACING.md, width: '100%', maxWidth: 340 },
-}));
+});

@@ -50,6 +50,17 @@ it('disables the shutter at 20 photos', async () => {
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
 });
 
+it('names every photo that an import refuses', async () => {
+  const { fakes } = await renderApp({ plan: 'plus' });
+  await captureBatch(0);
+  const emptyPhoto = { mimeType: 'image/jpeg', bytes: new Uint8Array() };
+  fakes.filePicker.queueFiles(['a.jpg', 'b.jpg'].map((name) => ({ ...emptyPhoto, name })));
+
+  await pressButton('Import instead');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/“a.jpg” is empty.*“b.jpg” is empty/);
+});
+
 it('reorders by a screen reader action', async () => {
   const app = await openReview(3);
   const event = { nativeEvent: { actionName: 'Move earlier' } };

@@ -1,10 +1,9 @@
 import { formatCount, MAX_BATCH_PHOTO_COUNT, type Attachment } from '@holdall/domain';
 import { createPhotoAttachment, pickAttachments, useAppDispatch } from '@holdall/features';
-import { ActionButton, ConfirmationSheet, useShowSnackbar } from '@holdall/ui';
+import { ActionButton, ConfirmationSheet } from '@holdall/ui';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../../common/useAsyncAction';
-import { useCloseScreen } from '../../navigation/BackAction';
 import { CameraCapture } from '../CameraCapture';
 import { BatchDestinations } from './BatchDestinations';
 import { BatchReview } from './BatchReview';
@@ -16,8 +15,7 @@ export function BatchCaptureScreen({
   route,
 }: StaticScreenProps<{ editorCardId: string | undefined }>): ReactElement {
   const dispatch = useAppDispatch();
-  const closeScreen = useCloseScreen();
-  const showSnackbar = useShowSnackbar();
+  const [notices, setNotices] = useState<string[]>([]);
   const { draftId, photos, setPhotos, isReviewing, setIsReviewing, allowExit, discardPrompt } =
     useBatchSession();
   const remainingCount = MAX_BATCH_PHOTO_COUNT - photos.length;
@@ -28,13 +26,15 @@ export function BatchCaptureScreen({
   }
 
   const [importPhotos, isImporting] = useAsyncAction(
-    { operation: 'importFile', failureMessage: 'The photos weren’t imported.' },
+    {
+      operation: 'importFile',
+      failureMessage: 'Couldn’t import the photos.',
+      onFailure: (message) => setNotices([message]),
+    },
     async () => {
-      const { attachments, notices } = await dispatch(
-        pickAttachments(draftId, 'photos', remainingCount),
-      );
-      addPhotos(attachments);
-      notices.forEach((message) => showSnackbar({ message }));
+      const imported = await dispatch(pickAttachments(draftId, 'photos', remainingCount));
+      addPhotos(imported.attachments);
+      setNotices(imported.notices);
     },
   );
 
@@ -68,11 +68,12 @@ export function BatchCaptureScreen({
               <ActionButton label="Review" variant="accent" onPress={() => setIsReviewing(true)} />
             )
           }
+          notices={notices}
+          onNoticesChange={setNotices}
           onCapture={async (photoPath) =>
             addPhotos([await dispatch(createPhotoAttachment(draftId, photoPath))])
           }
           onImport={isFull ? undefined : importPhotos}
-          onClose={closeScreen}
         >
           <PhotoStrip photos={photos} onChange={setPhotos} />
         </CameraCapture>

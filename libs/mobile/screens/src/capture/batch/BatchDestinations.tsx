@@ -37,7 +37,10 @@ export function BatchDestinations({
   const hasCards = useAppSelector((state) => selectActiveCards(state).length > 0);
   const [isCardPickerOpen, setIsCardPickerOpen] = useState(false);
   const [runTransfer, isTransferring] = useAsyncAction(
-    { operation: 'importFile', failureMessage: 'Your photos are still here.' },
+    {
+      operation: 'importFile',
+      failureMessage: 'Couldn’t attach the photos, but they’re still here.',
+    },
     (transferPhotos: () => Promise<void>) => transferPhotos(),
   );
 

@@ -11,8 +11,7 @@ const PROBLEM_TEXTS = {
   },
   missing: {
     title: 'No camera found',
-    message:
-      'This device has no camera that Holdall can use. You can still import photos and PDFs.',
+    message: 'This phone has no camera that Holdall can use. You can still import photos and PDFs.',
   },
   failed: {
     title: 'The camera didn’t start',
@@ -37,7 +36,7 @@ export function CameraProblemView({
 }: CameraProblemViewProps): ReactElement {
   const { systemSettings } = useServices();
   const [openSettings] = useAsyncAction(
-    { operation: 'openSystemSettings', failureMessage: 'Settings didn’t open.' },
+    { operation: 'openSystemSettings', failureMessage: 'Couldn’t open your phone’s settings.' },
     () => systemSettings.openAppSettings(),
   );
   return (

@@ -13,31 +13,27 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 interface ViewfinderProps {
   /** The camera's preview. */
   children: ReactNode;
-  hint: string | undefined;
+  hint: string;
   busyMessage: string | undefined;
 }
 
 export function Viewfinder({ children, hint, busyMessage }: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const message = busyMessage ?? hint;
+  const isBusy = busyMessage !== undefined;
   useAnnouncement(busyMessage);
   return (
     <View style={styles.viewfinder}>
       {children}
       <View style={styles.guide} />
-      {message !== undefined && (
-        <View style={[styles.overlay, busyMessage !== undefined && styles.busyOverlay]}>
-          <View style={styles.message}>
-            {busyMessage !== undefined && (
-              <ActivityIndicator aria-hidden color={colors.accentFill} />
-            )}
-            <AppText variant="caption" font="medium" align="center" style={styles.messageText}>
-              {message}
-            </AppText>
-          </View>
+      <View style={[styles.overlay, isBusy && styles.busyOverlay]}>
+        <View style={styles.message}>
+          {isBusy && <ActivityIndicator aria-hidden color={colors.accentFill} />}
+          <AppText variant="caption" font="medium" align="center" style={styles.messageText}>
+            {busyMessage ?? hint}
+          </AppText>
         </View>
-      )}
+      </View>
     </View>
   );
 }

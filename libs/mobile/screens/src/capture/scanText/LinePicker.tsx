@@ -16,7 +16,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScannedText } from '../../editor/editorInput';
-import { HighlightedPage } from './HighlightedPage';
+import { HighlightedPage } from '../HighlightedPage';
+
+const IMAGE_HEIGHT = 180;
 
 interface LinePickerProps {
   page: RecognizedPage;
@@ -61,7 +63,12 @@ export function LinePicker({
         }
       />
       <ScreenScrollView contentStyle={styles.content}>
-        <HighlightedPage page={page} highlightedLines={selectedLines} />
+        <HighlightedPage
+          page={page}
+          highlights={selectedLines.flatMap(({ frame }) => (frame ? { frame } : []))}
+          height={IMAGE_HEIGHT}
+          label="The photo, with the picked lines highlighted"
+        />
         <AppText variant="caption" color="secondaryText">
           Read on this phone. The photo is attached to the card, and all of its text is searchable.
         </AppText>

@@ -80,7 +80,7 @@ it.each([
 
 it.each([
   ['noText', 'No text found'],
-  ['failed', 'The text couldn’t be read'],
+  ['failed', 'Couldn’t read the text'],
 ])('explains the recognition outcome %s', async (textRecognition, expected) => {
   await openScanText({ textRecognition });
 
@@ -104,5 +104,17 @@ it('says that the disk is full', async () => {
 
   await pressButton('Take photo');
 
-  expect(screen.getByText(/^The photo wasn’t saved. Your phone is out of space/)).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /^Couldn’t save the photo. Your phone is out of space/,
+  );
+});
+
+it('clears a failure on the next photo', async () => {
+  const { fakes } = await openScanText({ fileSystem: 'full', textRecognition: 'pending' });
+  await pressButton('Take photo');
+  fakes.outcomes.setOutcome('fileSystem', 'working');
+
+  await pressButton('Take photo');
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });

@@ -10,7 +10,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../../common/useAsyncAction';
-import { useCloseScreen } from '../../navigation/BackAction';
 import { CloseHeader } from '../CloseHeader';
 import { DarkScreen } from '../DarkScreen';
 import { useThunkResult } from '../useThunkResult';
@@ -36,7 +35,6 @@ export function AttachmentViewerScreen({
 }: StaticScreenProps<AttachmentViewerParams>): ReactElement {
   const { attachments, initialIndex } = route.params;
   const dispatch = useAppDispatch();
-  const closeScreen = useCloseScreen();
   const showSnackbar = useShowSnackbar();
   const pagesThunk = useMemo(() => listViewerPages(attachments), [attachments]);
   const result = useThunkResult(pagesThunk, 'openAttachment');
@@ -46,7 +44,7 @@ export function AttachmentViewerScreen({
   const currentPage = pages[index];
 
   const [openOriginal] = useAsyncAction(
-    { operation: 'openAttachment', failureMessage: 'The file didn’t open.' },
+    { operation: 'openAttachment', failureMessage: 'Couldn’t open the file.' },
     async (attachment: Attachment) => {
       if ((await dispatch(openInSystemViewer(attachment))) === 'noViewer') {
         showSnackbar({ message: 'No app on this phone can open this kind of file.' });
@@ -57,7 +55,7 @@ export function AttachmentViewerScreen({
   if (!currentPage) {
     return (
       <DarkScreen>
-        <CloseHeader title="Attachments" onClose={closeScreen} />
+        <CloseHeader title="Attachments" />
         <PageSpinner />
       </DarkScreen>
     );
@@ -75,7 +73,6 @@ export function AttachmentViewerScreen({
             onPress={() => openOriginal(attachment)}
           />
         }
-        onClose={closeScreen}
       />
       <Pager
         pages={pages}

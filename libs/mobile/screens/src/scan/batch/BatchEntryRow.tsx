@@ -23,8 +23,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentThumbnail } from '../../capture/AttachmentThumbnail';
+import { SCAN_PROBLEM_TEXTS } from '../../capture/ScanProblemSheet';
 import { ScanTypeIcon } from '../review/ScanTypeIcon';
-import { PROBLEM_TEXTS } from '../ScanProblemSheet';
 import type { BatchEntry } from './useBatchScans';
 
 const THUMBNAIL_SIZE = { width: 48, height: 60 };
@@ -65,7 +65,7 @@ export function BatchEntryRow({
   const keyDate = findPrimaryKeyDate({ fields: listReviewedFields(review) }, context.today);
   const typeName =
     scan.problem && !review.isTypeSetByUser
-      ? PROBLEM_TEXTS[scan.problem].title
+      ? SCAN_PROBLEM_TEXTS[scan.problem].title
       : SCAN_TYPES[review.typeId].name;
   const checkbox = (
     <TouchTarget

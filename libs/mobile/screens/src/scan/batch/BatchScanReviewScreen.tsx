@@ -1,6 +1,12 @@
 import { formatCount, type Attachment } from '@holdall/domain';
 import { selectScanPlan, useAppStore, type SaveScanResult } from '@holdall/features';
-import { ConfirmationSheet, ScreenHeader, ScreenLayout, useShowSnackbar } from '@holdall/ui';
+import {
+  ConfirmationSheet,
+  HeaderAction,
+  ScreenHeader,
+  ScreenLayout,
+  useShowSnackbar,
+} from '@holdall/ui';
 import {
   StackActions,
   type NavigationAction,
@@ -83,12 +89,13 @@ export function BatchScanReviewScreen({
           variant="bar"
           title={`Card ${openIndex + 1} of ${attachments.length}`}
           leading={<BackAction />}
+          // In a footer, a double tap would reach the list's Save button.
+          trailing={<HeaderAction label="Done" isPrimary onPress={() => setOpenIndex(undefined)} />}
         />
         <ReviewBody
           scan={entries[openIndex].scan}
           onChange={(scan) => updateEntry(openIndex, { scan })}
         />
-        <ReviewFooter label="Done" variant="secondary" onPress={() => setOpenIndex(undefined)} />
       </ScreenLayout>
     );
   }

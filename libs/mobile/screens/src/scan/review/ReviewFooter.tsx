@@ -15,7 +15,7 @@ import { View } from 'react-native';
 export function ReviewFooter({
   saveFailure,
   ...buttonProps
-}: ActionButtonProps & { saveFailure?: string }): ReactElement {
+}: ActionButtonProps & { saveFailure: string | undefined }): ReactElement {
   const styles = useStyles();
   return (
     <ScreenFooter style={styles.footer}>

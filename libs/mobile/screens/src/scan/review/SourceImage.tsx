@@ -1,13 +1,6 @@
-import {
-  fitRegion,
-  locateLine,
-  type LineFrame,
-  type ReviewItem,
-  type ScannedPage,
-} from '@holdall/domain';
-import { APP_THEMES, createThemedStyles, RADII } from '@holdall/ui';
-import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { locateLine, type LineFrame, type ReviewItem, type ScannedPage } from '@holdall/domain';
+import type { ReactElement } from 'react';
+import { HighlightedPage } from '../../capture/HighlightedPage';
 
 interface SourceImageProps {
   pages: ScannedPage[];
@@ -16,37 +9,23 @@ interface SourceImageProps {
   label: string;
 }
 
-interface Highlight {
-  lineIndex: number;
+interface SourceLine {
   page: ScannedPage;
   frame: LineFrame;
   /** The ticked values that were read from the line. */
-  items: ReviewItem[];
+  includedItems: ReviewItem[];
 }
 
-const HIGHLIGHT_PADDING = 2;
-// Paper is light in both colour schemes, and only the dark scheme's amber reads as a highlighter.
-const HIGHLIGHT_COLORS = APP_THEMES.dark.colors;
-
-function listHighlights(pages: ScannedPage[], items: ReviewItem[]): Highlight[] {
+function listSourceLines(pages: ScannedPage[], items: ReviewItem[]): SourceLine[] {
   return [...new Set(items.flatMap((item) => item.lineIndexes))].flatMap((lineIndex) => {
     const location = locateLine(pages, lineIndex);
-    const lineItems = items.filter(
+    const includedItems = items.filter(
       (item) => item.isIncluded && item.lineIndexes.includes(lineIndex),
     );
     return location?.line.frame
-      ? { lineIndex, page: location.page, frame: location.line.frame, items: lineItems }
+      ? { page: location.page, frame: location.line.frame, includedItems }
       : [];
   });
-}
-
-function scaleHighlight({ left, top, width, height }: LineFrame, scale: number): LineFrame {
-  return {
-    left: left * scale - HIGHLIGHT_PADDING,
-    top: top * scale - HIGHLIGHT_PADDING,
-    width: width * scale + 2 * HIGHLIGHT_PADDING,
-    height: height * scale + 2 * HIGHLIGHT_PADDING,
-  };
 }
 
 /** Shows the page of the first of `items`, zoomed to the lines that they were read from. */
@@ -56,66 +35,25 @@ export function SourceImage({
   height,
   label,
 }: SourceImageProps): ReactElement | null {
-  const styles = useStyles();
-  const [width, setWidth] = useState(0);
-  const allHighlights = listHighlights(pages, items);
-  const page = allHighlights[0]?.page ?? pages[0];
+  const sourceLines = listSourceLines(pages, items);
+  const page = sourceLines[0]?.page ?? pages[0];
   if (!page) {
     return null;
   }
-  const highlights = allHighlights.filter((highlight) => highlight.page === page);
-  const imageFrame = fitRegion(
-    page.imageSize,
-    highlights.map(({ frame }) => frame),
-    { width, height },
-  );
-  const scale = imageFrame.width / page.imageSize.width;
+  const pageLines = sourceLines.filter((line) => line.page === page);
+  const highlights = pageLines
+    .filter(({ includedItems }) => includedItems.length > 0)
+    .map(({ frame, includedItems }) => ({
+      frame,
+      isLowConfidence: includedItems.some((item) => item.isLowConfidence),
+    }));
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={[styles.panel, { height }]}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
-      <View aria-hidden style={[styles.page, imageFrame]}>
-        <Image
-          accessibilityIgnoresInvertColors
-          source={{ uri: page.imageUri }}
-          style={StyleSheet.absoluteFill}
-        />
-        {highlights
-          .filter((highlight) => highlight.items.length > 0)
-          .map((highlight) => (
-            <View
-              key={highlight.lineIndex}
-              style={[
-                styles.highlight,
-                highlight.items.some((item) => item.isLowConfidence) &&
-                  styles.lowConfidenceHighlight,
-                scaleHighlight(highlight.frame, scale),
-              ]}
-            />
-          ))}
-      </View>
-    </View>
+    <HighlightedPage
+      page={page}
+      highlights={highlights}
+      zoomFrames={pageLines.map(({ frame }) => frame)}
+      height={height}
+      label={label}
+    />
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  panel: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: RADII.panel,
-    borderColor: colors.divider,
-    backgroundColor: colors.panel,
-  },
-  page: { position: 'absolute' },
-  highlight: {
-    position: 'absolute',
-    borderRadius: 3,
-    opacity: 0.35,
-    backgroundColor: HIGHLIGHT_COLORS.accentFill,
-  },
-  lowConfidenceHighlight: { backgroundColor: HIGHLIGHT_COLORS.warningText },
-}));

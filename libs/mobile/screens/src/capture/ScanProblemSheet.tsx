@@ -2,7 +2,7 @@ import type { ScanProblem } from '@holdall/features';
 import { ActionButton, ModalSheet } from '@holdall/ui';
 import type { ReactElement } from 'react';
 
-export const PROBLEM_TEXTS = {
+export const SCAN_PROBLEM_TEXTS = {
   noText: {
     title: 'No text found',
     message: 'Lay the document flat in good light, and move close enough for it to fill the frame.',
@@ -31,7 +31,7 @@ export function ScanProblemSheet({
 }: ScanProblemSheetProps): ReactElement {
   return (
     <ModalSheet
-      {...PROBLEM_TEXTS[problem]}
+      {...SCAN_PROBLEM_TEXTS[problem]}
       footer={
         <>
           <ActionButton label="Try again" onPress={onRetry} />
