@@ -1,7 +1,8 @@
 import type { BackupFailure, CloudBackup } from '@holdall/domain';
 import { listBackupsIfSignedIn, listCloudBackups, useAppDispatch } from '@holdall/features';
-import { LargeTitle, LoadingPlaceholder, ScreenFooter, ScreenScrollView } from '@holdall/ui';
+import { LargeTitle, LoadingPlaceholder, ScreenScrollView } from '@holdall/ui';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { BodyWithActions } from '../common/BodyWithActions';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { FailureBanner } from './FailureBanner';
 import { SignInButton } from './SignInButton';
@@ -59,16 +60,16 @@ export function SignInStep({
       </ScreenScrollView>
     );
   }
-  return (
+  const actions = (
     <>
-      <ScreenScrollView>
-        <LargeTitle title={title} subtitle={subtitle} />
-        {children}
-      </ScreenScrollView>
-      <ScreenFooter>
-        <FailureBanner title="Backup unavailable" failure={failure} />
-        <SignInButton isBusy={isSigningIn} onPress={signIn} />
-      </ScreenFooter>
+      <FailureBanner title="Backup unavailable" failure={failure} />
+      <SignInButton isBusy={isSigningIn} onPress={signIn} />
     </>
+  );
+  return (
+    <BodyWithActions actions={actions}>
+      <LargeTitle title={title} subtitle={subtitle} />
+      {children}
+    </BodyWithActions>
   );
 }

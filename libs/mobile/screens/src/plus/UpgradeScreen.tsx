@@ -1,19 +1,11 @@
 import type { LimitName } from '@holdall/domain';
 import { selectPlan, useAppSelector } from '@holdall/features';
-import {
-  ActionButton,
-  IconAction,
-  ScreenFooter,
-  ScreenHeader,
-  ScreenLayout,
-  ScreenScrollView,
-  useAnnouncement,
-  useIsLargeText,
-} from '@holdall/ui';
+import { ActionButton, IconAction, ScreenHeader, ScreenLayout, useAnnouncement } from '@holdall/ui';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
+import { BodyWithActions } from '../common/BodyWithActions';
 import { useServices } from '../common/services';
 import { useCloseScreen } from '../navigation/BackAction';
 import { LIMIT_MESSAGES } from './limitText';
@@ -46,8 +38,6 @@ export function UpgradeScreen({
   const { limitName } = route.params;
   const closeScreen = useCloseScreen();
   const hasPlus = useAppSelector(selectPlan) === 'plus';
-  // With large text, a fixed footer would leave no room for the comparison.
-  const isLargeText = useIsLargeText();
   const actions = hasPlus ? (
     <ActionButton label="Continue" onPress={closeScreen} />
   ) : (
@@ -63,7 +53,7 @@ export function UpgradeScreen({
           <IconAction icon={X} label="Close" color="text" iconSize={24} onPress={closeScreen} />
         }
       />
-      <ScreenScrollView>
+      <BodyWithActions actions={actions}>
         {hasPlus ? (
           <SuccessHeading />
         ) : (
@@ -73,9 +63,7 @@ export function UpgradeScreen({
           />
         )}
         <PlanComparison />
-        {isLargeText && actions}
-      </ScreenScrollView>
-      {!isLargeText && <ScreenFooter>{actions}</ScreenFooter>}
+      </BodyWithActions>
     </ScreenLayout>
   );
 }

@@ -19,9 +19,7 @@ import {
   EmptyView,
   ListGroup,
   ListItem,
-  ScreenFooter,
   ScreenLayout,
-  ScreenScrollView,
 } from '@holdall/ui';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -30,6 +28,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BodyWithActions } from '../common/BodyWithActions';
 import { CardIcon } from '../common/CardIcon';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAddKeyDateReminder } from '../reminders/useAddKeyDateReminder';
@@ -64,9 +63,19 @@ export function WarrantySavedScreen({
     }
   }
 
+  const actions = (
+    <>
+      <ActionButton
+        label={`Remind me ${describeLeadDays(leadDays)}`}
+        icon={Bell}
+        onPress={acceptReminder}
+      />
+      <ActionButton label="Not now" variant="secondary" onPress={openCard} />
+    </>
+  );
   return (
     <ScreenLayout>
-      <ScreenScrollView contentStyle={styles.content}>
+      <BodyWithActions actions={actions} contentStyle={styles.content}>
         <View>
           <EmptyView
             illustration={
@@ -89,15 +98,7 @@ export function WarrantySavedScreen({
             badge={badge && <DateBadge {...badge} />}
           />
         </ListGroup>
-      </ScreenScrollView>
-      <ScreenFooter>
-        <ActionButton
-          label={`Remind me ${describeLeadDays(leadDays)}`}
-          icon={Bell}
-          onPress={acceptReminder}
-        />
-        <ActionButton label="Not now" variant="secondary" onPress={openCard} />
-      </ScreenFooter>
+      </BodyWithActions>
     </ScreenLayout>
   );
 }

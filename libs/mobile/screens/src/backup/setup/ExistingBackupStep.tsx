@@ -6,15 +6,10 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '@holdall/features';
-import {
-  ActionButton,
-  ConfirmationSheet,
-  EmptyView,
-  ScreenFooter,
-  ScreenScrollView,
-} from '@holdall/ui';
+import { ActionButton, ConfirmationSheet, EmptyView } from '@holdall/ui';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { useState, type ReactElement } from 'react';
+import { BodyWithActions } from '../../common/BodyWithActions';
 import { useAsyncAction } from '../../common/useAsyncAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CloudIllustration } from '../CloudIllustration';
@@ -59,25 +54,27 @@ export function ExistingBackupStep({
   if (download) {
     return <DownloadView download={download} />;
   }
+  const actions = (
+    <>
+      <ActionButton label="Restore it" onPress={() => navigation.replace('Restore')} />
+      <ActionButton
+        label="Back up this phone instead"
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
+      <StartOverButton onConfirm={onStartOver} />
+    </>
+  );
   return (
     <>
-      <ScreenScrollView>
+      <BodyWithActions actions={actions}>
         <FailureBanner title="Couldn’t open your backup" failure={failure} />
         <EmptyView
           illustration={<CloudIllustration icon={CloudCheck} />}
           title="You already have a backup"
           message={`Last backup ${formatInstant(backup.createdAt, dateContext)}. Nothing is uploaded until you choose.`}
         />
-      </ScreenScrollView>
-      <ScreenFooter>
-        <ActionButton label="Restore it" onPress={() => navigation.replace('Restore')} />
-        <ActionButton
-          label="Back up this phone instead"
-          variant="secondary"
-          onPress={() => setIsConfirming(true)}
-        />
-        <StartOverButton onConfirm={onStartOver} />
-      </ScreenFooter>
+      </BodyWithActions>
       {isConfirming && (
         <ConfirmationSheet
           question="Back up this phone instead?"

@@ -8,6 +8,7 @@ import {
   ScreenScrollView,
 } from '@holdall/ui';
 import { useState, type ReactElement } from 'react';
+import { BodyWithActions } from '../../common/BodyWithActions';
 import { KEY_INPUT_PROPS } from '../recoveryKey/keyInputProps';
 import { RecoveryKeyPanel } from '../recoveryKey/RecoveryKeyPanel';
 import { StartOverButton } from './StartOverButton';
@@ -83,24 +84,24 @@ export function SaveKeyStep({
   const introduction = onStartOver
     ? 'This is the key that you used before.'
     : 'It unlocks your backup on a new phone.';
-  return (
+  const actions = (
     <>
-      <ScreenScrollView>
-        <LargeTitle
-          title="Recovery key"
-          subtitle={`${introduction} Keep a copy in a password manager or on paper.`}
-        />
-        <RecoveryKeyPanel recoveryKey={recoveryKey} />
-        <AlertBanner
-          tone="sensitive"
-          title="We can’t reset it"
-          message="Without this key nobody can open your backup, not even Holdall."
-        />
-      </ScreenScrollView>
-      <ScreenFooter>
-        <ActionButton label="I’ve saved it" onPress={() => setIsChecking(true)} />
-        {onStartOver && <StartOverButton onConfirm={onStartOver} />}
-      </ScreenFooter>
+      <ActionButton label="I’ve saved it" onPress={() => setIsChecking(true)} />
+      {onStartOver && <StartOverButton onConfirm={onStartOver} />}
     </>
+  );
+  return (
+    <BodyWithActions actions={actions}>
+      <LargeTitle
+        title="Recovery key"
+        subtitle={`${introduction} Keep a copy in a password manager or on paper.`}
+      />
+      <RecoveryKeyPanel recoveryKey={recoveryKey} />
+      <AlertBanner
+        tone="sensitive"
+        title="We can’t reset it"
+        message="Without this key nobody can open your backup, not even Holdall."
+      />
+    </BodyWithActions>
   );
 }
