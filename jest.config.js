@@ -45,6 +45,11 @@ module.exports = {
       testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
       resolver: '<rootDir>/test/setup/resolver.js',
       transform: { '\\.mjs$': 'babel-jest' },
+      // Only timeouts and animation frames are faked, so that none fires between a test's steps.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+      },
       setupFilesAfterEnv: ['<rootDir>/test/setup/nativeLibraries.ts'],
     },
   ],
