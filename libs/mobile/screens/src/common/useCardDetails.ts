@@ -7,8 +7,7 @@ import {
 } from '@holdall/features';
 import { useEffect, useState } from 'react';
 
-export type CardDetailsState =
-  { status: 'loading' | 'failed' } | ({ status: 'ready' } & CardDetails);
+type CardDetailsState = { status: 'loading' | 'failed' } | ({ status: 'ready' } & CardDetails);
 
 /** Loads a card's notes, scanned text and attachments, and again whenever `summary` changes. */
 export function useCardDetails(summary: CardSummary): CardDetailsState {

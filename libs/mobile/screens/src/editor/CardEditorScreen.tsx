@@ -2,7 +2,6 @@ import { buildCardFormSchema, type CardDraft } from '@holdall/domain';
 import { selectLocale, useAppSelector } from '@holdall/features';
 import {
   AlertBanner,
-  ConfirmationSheet,
   GUTTER,
   HeaderAction,
   ScreenHeader,
@@ -15,6 +14,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { DiscardSheet } from '../common/DiscardSheet';
 import { useCloseScreen } from '../navigation/BackAction';
 import { AttachmentsInput } from './AttachmentsInput';
 import { CategoryInput } from './CategoryInput';
@@ -83,12 +83,8 @@ function CardEditor({ draft, focusFieldKey, input }: CardEditorParams): ReactEle
       </ScreenLayout>
       {notices.length > 0 && <ImportNoticeSheet notices={notices} onDismiss={dismissNotices} />}
       {session.discardPrompt && (
-        <ConfirmationSheet
-          question={session.isNewCard ? 'Discard this card?' : 'Discard your changes?'}
-          consequence="What you entered here hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
+        <DiscardSheet
+          question={session.isNewCard ? 'Discard this card?' : undefined}
           {...session.discardPrompt}
         />
       )}

@@ -1,3 +1,4 @@
+import { selectOverdueReminderCount, useAppSelector } from '@holdall/features';
 import { MainTabBar, type IconComponent, type MainTab } from '@holdall/ui';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Bell from 'lucide-react-native/icons/bell';
@@ -8,12 +9,11 @@ import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useState, type ReactElement } from 'react';
 import { AddSheet } from '../add/AddSheet';
 import { useNotificationNavigation } from '../reminders/useNotificationNavigation';
-import { useOverdueReminderCount } from '../reminders/useOverdueReminderCount';
 import { useLaunchActionNavigation } from '../system/useLaunchActionNavigation';
 
 export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
-  const overdueCount = useOverdueReminderCount();
+  const overdueCount = useAppSelector(selectOverdueReminderCount);
   // The tab bar is mounted from the end of onboarding on, below every other screen.
   useNotificationNavigation();
   useLaunchActionNavigation();

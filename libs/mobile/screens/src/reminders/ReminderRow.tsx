@@ -24,7 +24,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardIcon } from '../common/CardIcon';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { capitalizeText } from './capitalizeText';
+import { capitalizeText } from '../common/capitalizeText';
 import type { ReminderSheetRequest } from './ReminderSheet';
 import { useReminderActions } from './useReminderActions';
 

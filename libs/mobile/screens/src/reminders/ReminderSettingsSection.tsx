@@ -7,19 +7,13 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '@holdall/features';
-import {
-  CategoryIcon,
-  ListGroup,
-  ListItem,
-  ModalSheet,
-  RadioItem,
-  TitledSection,
-} from '@holdall/ui';
+import { CategoryIcon, ListGroup, ListItem, TitledSection } from '@holdall/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useState, type ReactElement } from 'react';
-import { capitalizeText } from './capitalizeText';
+import { capitalizeText } from '../common/capitalizeText';
+import { OptionSheet } from '../common/OptionSheet';
 import { HibernationSheet } from './HibernationSheet';
 import { useEnableNotifications } from './useEnableNotifications';
 
@@ -29,33 +23,12 @@ const HIBERNATION_SUBTITLES = {
   exempt: 'On. Android won’t pause Holdall',
 };
 
-function DefaultLeadTimeSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { defaultLeadDays } = useAppSelector(selectSettings);
-  return (
-    <ModalSheet
-      title={LEAD_TIME_TITLE}
-      message="New reminders start here. Some cards, like passports, suggest a time of their own."
-      onDismiss={onClose}
-    >
-      <ListGroup>
-        {LEAD_DAY_PRESETS.map((leadDays) => (
-          <RadioItem
-            key={leadDays}
-            title={capitalizeText(describeLeadDays(leadDays))}
-            isSelected={leadDays === defaultLeadDays}
-            onPress={() => {
-              dispatch(updateSettings({ defaultLeadDays: leadDays }));
-              onClose();
-            }}
-          />
-        ))}
-      </ListGroup>
-    </ModalSheet>
-  );
+function formatLeadTime(leadDays: number): string {
+  return capitalizeText(describeLeadDays(leadDays));
 }
 
 export function ReminderSettingsSection(): ReactElement {
+  const dispatch = useAppDispatch();
   const { defaultLeadDays } = useAppSelector(selectSettings);
   const permission = useAppSelector(selectNotificationPermission);
   const hibernationStatus = useAppSelector(selectHibernationStatus);
@@ -68,7 +41,7 @@ export function ReminderSettingsSection(): ReactElement {
         <ListItem
           leading={<CategoryIcon icon={CalendarClock} tint="orange" />}
           title={LEAD_TIME_TITLE}
-          subtitle={capitalizeText(describeLeadDays(defaultLeadDays))}
+          subtitle={formatLeadTime(defaultLeadDays)}
           hasChevron
           onPress={() => setOpenSheet('leadTime')}
         />
@@ -89,7 +62,17 @@ export function ReminderSettingsSection(): ReactElement {
           />
         )}
       </ListGroup>
-      {openSheet === 'leadTime' && <DefaultLeadTimeSheet onClose={() => setOpenSheet(undefined)} />}
+      {openSheet === 'leadTime' && (
+        <OptionSheet
+          title={LEAD_TIME_TITLE}
+          message="New reminders start here. Some cards, like passports, suggest a time of their own."
+          options={LEAD_DAY_PRESETS}
+          selectedOption={defaultLeadDays}
+          getLabel={formatLeadTime}
+          onSelect={(leadDays) => dispatch(updateSettings({ defaultLeadDays: leadDays }))}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
       {openSheet === 'hibernation' && <HibernationSheet onClose={() => setOpenSheet(undefined)} />}
     </TitledSection>
   );

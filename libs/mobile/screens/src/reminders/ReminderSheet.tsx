@@ -21,7 +21,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { capitalizeText } from './capitalizeText';
+import { capitalizeText } from '../common/capitalizeText';
 import { SnoozeSheet } from './SnoozeSheet';
 import { useReminderActions } from './useReminderActions';
 

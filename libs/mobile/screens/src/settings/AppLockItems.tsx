@@ -13,7 +13,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useMethodDescription, usePasscodeDescription } from '../privacy/authenticationMethods';
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet } from '../common/OptionSheet';
 
 function formatTimeout(timeoutMinutes: LockTimeoutMinutes): string {
   return timeoutMinutes === 0 ? 'Immediately' : `After ${formatCount(timeoutMinutes, 'minute')}`;

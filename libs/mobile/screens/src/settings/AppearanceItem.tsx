@@ -3,7 +3,7 @@ import { selectSettings, updateSettings, useAppDispatch, useAppSelector } from '
 import { CategoryIcon, ListItem } from '@holdall/ui';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactElement } from 'react';
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet } from '../common/OptionSheet';
 
 const APPEARANCES = settingsSchema.shape.appearance.unwrap().options;
 const APPEARANCE_LABELS = {

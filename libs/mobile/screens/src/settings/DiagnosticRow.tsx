@@ -7,6 +7,7 @@ import Power from 'lucide-react-native/icons/power';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { capitalizeText } from '../common/capitalizeText';
 
 const EVENT_DESCRIPTIONS = {
   appLaunched: { title: 'Holdall opened', icon: Power },
@@ -19,11 +20,7 @@ const EVENT_DESCRIPTIONS = {
 export function DiagnosticRow({ record }: { record: DiagnosticRecord }): ReactElement {
   const { title, ...iconProps } = EVENT_DESCRIPTIONS[record.name];
   const timeText = formatInstant(record.time, useAppSelector(selectDateContext));
-  const details = [
-    timeText.charAt(0).toUpperCase() + timeText.slice(1),
-    record.operation,
-    record.errorCode,
-  ];
+  const details = [capitalizeText(timeText), record.operation, record.errorCode];
   return (
     <ListItem
       accessible

@@ -12,7 +12,6 @@ const VARIANT_COLORS = {
   accent: { background: 'accentFill', foreground: 'onAccentFill' },
   danger: { background: 'danger', foreground: 'onDanger' },
   text: { background: undefined, foreground: 'text' },
-  dangerText: { background: undefined, foreground: 'danger' },
 } as const;
 
 export interface ActionButtonProps {

@@ -5,13 +5,15 @@ import { ListRowLayout } from '../lists/ListRowLayout';
 import { createThemedStyles } from '../theme/appTheme';
 import { RADII, SPACING } from '../theme/dimensions';
 
+const ROW_COUNT = 3;
+
 /** Skeleton rows for content that is loading. */
-export function LoadingPlaceholder({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+export function LoadingPlaceholder(): ReactElement {
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading" aria-busy>
       <ListGroup>
-        {Array.from({ length: rowCount }, (_, index) => (
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
           <ListRowLayout key={index} leading={<View style={styles.icon} />}>
             <View style={styles.line} />
             <View style={[styles.line, styles.shortLine]} />

@@ -18,7 +18,7 @@ import { useAnnouncement } from './useAnnouncement';
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 8_000;
 
-export interface SnackbarRequest {
+interface SnackbarRequest {
   message: string;
   action?: { label: string; onPress: () => void };
 }

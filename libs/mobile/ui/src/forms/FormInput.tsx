@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormControl, type FormControlProps } from './FormControl';
 import { TextBox, type TextBoxProps } from './TextBox';
 
-export type FormInputProps = Omit<FormControlProps, 'children' | 'footer'> &
+type FormInputProps = Omit<FormControlProps, 'children' | 'footer'> &
   Omit<TextBoxProps, 'hasError'>;
 
 export function FormInput({

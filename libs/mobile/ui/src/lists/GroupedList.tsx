@@ -23,7 +23,6 @@ interface GroupedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
-  emptyView?: ReactElement;
   onEndReached?: () => void;
   /** The list scrolls to its top when this changes. */
   scrollResetKey?: string;
@@ -51,7 +50,6 @@ export function GroupedList<Item>({
   renderItem,
   header,
   footer,
-  emptyView,
   onEndReached,
   scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
@@ -86,7 +84,6 @@ export function GroupedList<Item>({
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      ListEmptyComponent={emptyView}
       contentContainerStyle={styles.content}
       onEndReached={onEndReached}
     />

@@ -4,7 +4,7 @@ import { AppText } from '../content/AppText';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/dimensions';
 
-export interface SectionHeadingProps {
+interface SectionHeadingProps {
   title: string;
   count?: number;
   color?: ColorName;

@@ -13,7 +13,7 @@ import { useSheetRegistration } from './SheetHost';
 import { SheetScrollView } from './SheetScrollView';
 import { useSheetAnimation } from './useSheetAnimation';
 
-export interface ModalSheetProps {
+interface ModalSheetProps {
   title: string;
   message?: string;
   /** Scrolls. It renders in the SheetHost, so it sees no context that the screen provides. */

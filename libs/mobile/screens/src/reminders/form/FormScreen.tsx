@@ -1,7 +1,6 @@
 import {
   ActionButton,
   AlertBanner,
-  ConfirmationSheet,
   HeaderAction,
   ScreenFooter,
   ScreenHeader,
@@ -12,6 +11,7 @@ import {
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { DiscardSheet } from '../../common/DiscardSheet';
 import { useServices } from '../../common/services';
 import { useAsyncAction } from '../../common/useAsyncAction';
 import { useCloseScreen } from '../../navigation/BackAction';
@@ -79,12 +79,7 @@ export function FormScreen({
         <ActionButton label={submitLabel} isBusy={isSaving || isSaved} onPress={submitForm} />
       </ScreenFooter>
       {blockedAction && (
-        <ConfirmationSheet
-          question="Discard your changes?"
-          consequence="What you entered here hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
+        <DiscardSheet
           onConfirm={() => navigation.dispatch(blockedAction)}
           onCancel={() => setBlockedAction(undefined)}
         />
