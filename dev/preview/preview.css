@@ -17,6 +17,15 @@ body {
   scrollbar-width: none;
 }
 
+/*
+ * A native stack keeps a covered screen laid out, but its web build sets `display: none`. FlashList
+ * would then measure its rows as 0 high, and mount ever more of them.
+ */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }
