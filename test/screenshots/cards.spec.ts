@@ -45,6 +45,13 @@ defineScreenshot('card', {}, (page) => pressButton(page, /^Maya’s passport/));
 defineScreenshot('card-long', { sample: 'long' }, (page) => pressButton(page, /^Buildings/));
 defineScreenshot('card-delete', {}, deletePassport);
 
+defineScreenshot('card-delete-after-copy', {}, async (page) => {
+  await pressButton(page, /^Maya’s passport/);
+  await pressButton(page, /^Passport number/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+});
+
 defineScreenshot('editor', {}, (page) => openTemplate(page, 'IDs', 'Passport'));
 
 defineScreenshot('editor-long', { sample: 'long' }, async (page) => {

@@ -14,6 +14,7 @@ export * from './controls/FilterChip';
 export * from './controls/IconAction';
 export * from './controls/SwitchIndicator';
 export * from './controls/TouchTarget';
+export * from './controls/useDoubleTapGuard';
 export * from './feedback/AlertBanner';
 export * from './feedback/CardFan';
 export * from './feedback/EmptyView';

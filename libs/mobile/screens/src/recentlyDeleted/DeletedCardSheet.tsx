@@ -45,7 +45,7 @@ export function DeletedCardSheet({ card, onClose }: DeletedCardSheetProps): Reac
       <ConfirmationSheet
         question="Delete this card for good?"
         consequence="The card and its attachments are removed from this phone. This can’t be undone."
-        confirmLabel="Delete card"
+        confirmLabel="Delete for good"
         isDestructive
         isBusy={isPurging}
         onConfirm={purgeCard}

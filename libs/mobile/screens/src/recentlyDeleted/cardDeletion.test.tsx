@@ -53,7 +53,7 @@ it('deletes a card for good after a confirmation', async () => {
   await openDeletedCard();
 
   await pressButton('Delete for good');
-  await pressButton('Delete card');
+  await pressButton('Delete for good');
 
   expect(await listStoredCards(app)).toEqual([]);
 });

@@ -9,7 +9,13 @@ import {
   type CardSummary,
   type Reminder,
 } from '@holdall/domain';
-import { selectCardsById, selectDateContext, selectNow, useAppSelector } from '@holdall/features';
+import {
+  selectCardsById,
+  selectDateContext,
+  selectNow,
+  selectOverdueReminderCount,
+  useAppSelector,
+} from '@holdall/features';
 import {
   ActionButton,
   DateBadge,
@@ -17,6 +23,7 @@ import {
   ListItem,
   SPACING,
   StatusBadge,
+  useDoubleTapGuard,
   useIsLargeText,
 } from '@holdall/ui';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -47,13 +54,15 @@ function OverdueActions({
   const navigation = useAppNavigation();
   const { markDone } = useReminderActions(reminder);
   const canSnooze = findSnoozeRange(reminder, new Date(useAppSelector(selectNow))) !== undefined;
+  // After Done, the next overdue reminder's buttons move to the same position.
+  const guardProps = useDoubleTapGuard(useAppSelector(selectOverdueReminderCount));
   const { id: reminderId, fieldKey } = reminder;
   const buttonProps = {
     isCompact: true,
     style: [styles.button, useIsLargeText() && styles.wideButton],
   };
   return (
-    <View style={styles.actions}>
+    <View {...guardProps} style={styles.actions}>
       <View style={styles.buttons}>
         {fieldKey !== undefined && (
           <ActionButton

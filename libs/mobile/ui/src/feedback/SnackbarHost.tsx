@@ -2,13 +2,17 @@ import {
   createContext,
   use,
   useCallback,
+  useEffect,
   useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../content/AppText';
 import { TAB_BAR_HEIGHT } from '../layout/MainTabBar';
 import { createThemedStyles } from '../theme/appTheme';
@@ -26,10 +30,16 @@ interface SnackbarRequest {
 type ShowSnackbar = (request: SnackbarRequest) => void;
 
 const ShowSnackbarContext = createContext<ShowSnackbar | undefined>(undefined);
+const SetTopRequestCountContext = createContext<Dispatch<SetStateAction<number>> | undefined>(
+  undefined,
+);
 
 /** Shows one snackbar at a time, above every screen. A new request replaces the current one. */
 export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [topRequestCount, setTopRequestCount] = useState(0);
+  const isAtTop = topRequestCount > 0;
   const [request, setRequest] = useState<SnackbarRequest & { sequenceNumber: number }>();
   const showSnackbar = useCallback<ShowSnackbar>((nextRequest) => {
     setRequest((current) => ({
@@ -41,16 +51,20 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      {children}
+      <SetTopRequestCountContext value={setTopRequestCount}>{children}</SetTopRequestCountContext>
       {request && (
-        <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+        <KeyboardStickyView
+          enabled={!isAtTop}
+          pointerEvents="box-none"
+          style={StyleSheet.absoluteFill}
+        >
           <Snackbar
             // A new key restarts the timeout.
             key={request.sequenceNumber}
             visible
             action={request.action}
             duration={request.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-            wrapperStyle={styles.wrapper}
+            wrapperStyle={[styles.wrapper, isAtTop && { top: insets.top, bottom: 'auto' }]}
             style={styles.snackbar}
             onDismiss={() => setRequest((current) => (current === request ? undefined : current))}
           >
@@ -70,6 +84,18 @@ export function useShowSnackbar(): ShowSnackbar {
     throw new Error('useShowSnackbar requires a SnackbarHost ancestor');
   }
   return showSnackbar;
+}
+
+/** Moves snackbars to the top of the screen while `isEnabled` is true. */
+export function useTopSnackbarPosition(isEnabled: boolean): void {
+  const setTopRequestCount = use(SetTopRequestCountContext);
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    setTopRequestCount?.((count) => count + 1);
+    return () => setTopRequestCount?.((count) => count - 1);
+  }, [isEnabled, setTopRequestCount]);
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

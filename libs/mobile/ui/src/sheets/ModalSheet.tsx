@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../content/AppText';
+import { useDoubleTapGuard } from '../controls/useDoubleTapGuard';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { createThemedStyles } from '../theme/appTheme';
 import { GUTTER, MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/dimensions';
@@ -42,6 +43,7 @@ function SheetView({ title, message, children, footer, onDismiss }: ModalSheetPr
 
   return (
     <View
+      {...useDoubleTapGuard(title)}
       // A collapsed view would not receive VoiceOver's escape gesture.
       collapsable={false}
       role="dialog"

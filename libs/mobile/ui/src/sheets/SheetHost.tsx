@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useTopSnackbarPosition } from '../feedback/SnackbarHost';
 
 const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>> | undefined>(undefined);
 const IsHostFocusedContext = createContext(true);
@@ -47,6 +48,8 @@ export function useSheetRegistration(onBackPress: () => void): void {
   const setSheetCount = use(SetSheetCountContext);
   const isHostFocused = use(IsHostFocusedContext);
   const handleBackPress = useEffectEvent(onBackPress);
+  // At the bottom, a snackbar would cover the sheet's buttons.
+  useTopSnackbarPosition(isHostFocused);
 
   useEffect(() => {
     setSheetCount?.((count) => count + 1);
