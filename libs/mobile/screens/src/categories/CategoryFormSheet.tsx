@@ -60,7 +60,13 @@ function CategoryForm({ category, onSave }: CategoryFormProps): ReactElement {
 
   return (
     <>
-      <FormInput label="Category name" value={name} error={nameError} onChangeText={setName} />
+      <FormInput
+        label="Category name"
+        autoFocus={!category}
+        value={name}
+        error={nameError}
+        onChangeText={setName}
+      />
       <FormControl label="Icon">
         <ChipGroup>
           {Object.entries(ICON_LABELS).map(([iconName, label]) => (

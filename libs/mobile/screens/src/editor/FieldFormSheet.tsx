@@ -45,6 +45,7 @@ function FieldForm({ field, onSubmit }: FieldFormProps): ReactElement {
       <FormInput
         ref={label.ref}
         label="Field name"
+        autoFocus
         value={label.value}
         error={formState.errors.label?.message}
         onChangeText={label.onChange}

@@ -101,6 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   headingText: { flex: 1 },
   months: { flexDirection: 'row', paddingHorizontal: 13, paddingBottom: SPACING.xs },

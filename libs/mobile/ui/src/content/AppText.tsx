@@ -4,7 +4,7 @@ import { useAppTheme } from '../theme/appTheme';
 import type { ColorName } from '../theme/colors';
 import {
   FONT_FAMILIES,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   TEXT_STYLES,
   type FontName,
   type TextVariant,
@@ -28,7 +28,7 @@ export function AppText({
   const { colors } = useAppTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { TouchTarget } from '../controls/TouchTarget';
 import { createThemedStyles } from '../theme/appTheme';
 import { RADII, SPACING } from '../theme/dimensions';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { AppIcon } from './AppIcon';
 
 interface SummaryPanelProps {
@@ -21,10 +22,14 @@ export function SummaryPanel({
   hasChevron = onPress !== undefined,
 }: SummaryPanelProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
-      <View style={styles.text}>{children}</View>
+      {!isLargeText && leading}
+      <View style={styles.text}>
+        {isLargeText && <View style={styles.stackedLeading}>{leading}</View>}
+        {children}
+      </View>
       {hasChevron && <AppIcon icon={ChevronRight} size={18} color="panelSecondaryText" />}
     </>
   );
@@ -47,4 +52,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.panel,
   },
   text: { flex: 1 },
+  stackedLeading: { alignItems: 'flex-start', marginBottom: SPACING.sm },
 }));

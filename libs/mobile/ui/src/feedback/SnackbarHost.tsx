@@ -17,6 +17,7 @@ import { AppText } from '../content/AppText';
 import { TAB_BAR_HEIGHT } from '../layout/MainTabBar';
 import { createThemedStyles } from '../theme/appTheme';
 import { GUTTER, MAX_CONTENT_WIDTH, RADII } from '../theme/dimensions';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { useAnnouncement } from './useAnnouncement';
 
 const MESSAGE_DURATION_MS = 4_000;
@@ -38,6 +39,7 @@ const SetTopRequestCountContext = createContext<Dispatch<SetStateAction<number>>
 export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [topRequestCount, setTopRequestCount] = useState(0);
   const isAtTop = topRequestCount > 0;
   const [request, setRequest] = useState<SnackbarRequest & { sequenceNumber: number }>();
@@ -68,7 +70,7 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
             style={styles.snackbar}
             onDismiss={() => setRequest((current) => (current === request ? undefined : current))}
           >
-            <AppText variant="small" color="panelText" numberOfLines={4}>
+            <AppText variant="small" color="panelText" numberOfLines={isLargeText ? 8 : 4}>
               {request.message}
             </AppText>
           </Snackbar>

@@ -6,6 +6,7 @@ import { AppIcon } from '../content/AppIcon';
 import { AppText } from '../content/AppText';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { SPACING } from '../theme/dimensions';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 export interface FormControlProps {
   label: string;
@@ -33,14 +34,15 @@ export function FormControl({
 }: FormControlProps): ReactElement {
   const message = error ?? warning;
   const color = error ? 'danger' : 'warningText';
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   return (
     <View style={styles.control}>
-      <View style={styles.line}>
-        <AppText variant="small" font="semibold" style={styles.text}>
+      <View style={[styles.line, isLargeText && styles.wrappingLine]}>
+        <AppText variant="small" font="semibold" style={styles.label}>
           {label}
         </AppText>
-        {labelAccessory}
+        {labelAccessory && <View style={styles.line}>{labelAccessory}</View>}
       </View>
       {children}
       {message !== undefined && (
@@ -64,5 +66,7 @@ export function FormControl({
 const styles = StyleSheet.create({
   control: { gap: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrappingLine: { flexWrap: 'wrap' },
+  label: { flexGrow: 1, flexShrink: 1 },
   text: { flex: 1 },
 });

@@ -58,7 +58,7 @@ export function TextBox({
             textBreakStrategy="simple"
             style={[styles.sizer, paddingStyle, { minHeight }]}
           >
-            {`${inputProps.value ?? ''} `}
+            {`${inputProps.value || inputProps.placeholder || ''} `}
           </AppText>
         )}
         <TextInput

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../content/AppText';
 import { SPACING } from '../theme/dimensions';
-import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
 /** The first element of the body below a `collapsing` ScreenHeader. */
 export function LargeTitle({
@@ -14,7 +13,7 @@ export function LargeTitle({
 }): ReactElement {
   return (
     <View style={styles.container}>
-      <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText role="heading" variant="largeTitle">
         {title}
       </AppText>
       {subtitle !== undefined && (

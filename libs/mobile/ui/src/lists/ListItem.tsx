@@ -15,7 +15,7 @@ export interface ListItemProps extends Omit<ListRowLayoutProps, 'children'> {
   /** Follows the text, or moves below it with large text. */
   badge?: ReactNode;
   hasChevron?: boolean;
-  /** Truncates the title and the subtitle; set it where users write them. */
+  /** Truncates the title and the subtitle; set it where users write them. Large text doubles it. */
   maxLineCount?: number;
 }
 
@@ -30,6 +30,7 @@ export function ListItem({
   ...rowProps
 }: ListItemProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const lineCount = maxLineCount && isLargeText ? 2 * maxLineCount : maxLineCount;
   return (
     <ListRowLayout
       {...rowProps}
@@ -37,19 +38,21 @@ export function ListItem({
         <>
           {!isLargeText && badge}
           {trailing}
-          {hasChevron && <AppIcon icon={ChevronRight} size={18} color="secondaryText" />}
+          {hasChevron && !isLargeText && (
+            <AppIcon icon={ChevronRight} size={18} color="secondaryText" />
+          )}
         </>
       }
     >
       <AppText
         font={rowProps.isCompact ? 'medium' : 'semibold'}
         color={titleColor}
-        numberOfLines={maxLineCount}
+        numberOfLines={lineCount}
       >
         {title}
       </AppText>
       {Boolean(subtitle) && (
-        <AppText variant="caption" color="secondaryText" numberOfLines={maxLineCount}>
+        <AppText variant="caption" color="secondaryText" numberOfLines={lineCount}>
           {subtitle}
         </AppText>
       )}

@@ -3,6 +3,7 @@ import { View, type AccessibilityProps } from 'react-native';
 import { TouchTarget } from '../controls/TouchTarget';
 import { createThemedStyles } from '../theme/appTheme';
 import { SPACING } from '../theme/dimensions';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 export interface ListRowLayoutProps extends AccessibilityProps {
   children: ReactNode;
@@ -28,6 +29,7 @@ export function ListRowLayout({
   ...accessibilityProps
 }: ListRowLayoutProps): ReactElement {
   const styles = useStyles();
+  const mainStyle = [styles.main, useIsLargeText() && styles.largeTextMain];
   const content = (
     <>
       {leading}
@@ -45,13 +47,13 @@ export function ListRowLayout({
         <TouchTarget
           {...accessibilityProps}
           isDisabled={isDisabled}
-          style={styles.main}
+          style={mainStyle}
           onPress={onPress}
         >
           {content}
         </TouchTarget>
       ) : (
-        <View {...accessibilityProps} style={styles.main}>
+        <View {...accessibilityProps} style={mainStyle}>
           {content}
         </View>
       )}
@@ -69,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
   },
+  largeTextMain: { gap: SPACING.sm, paddingLeft: SPACING.md },
   body: {
     flex: 1,
     alignSelf: 'stretch',

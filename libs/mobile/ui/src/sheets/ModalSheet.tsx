@@ -10,6 +10,7 @@ import { useDoubleTapGuard } from '../controls/useDoubleTapGuard';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { createThemedStyles } from '../theme/appTheme';
 import { GUTTER, MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/dimensions';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { useSheetRegistration } from './SheetHost';
 import { SheetScrollView } from './SheetScrollView';
 import { useSheetAnimation } from './useSheetAnimation';
@@ -19,7 +20,7 @@ interface ModalSheetProps {
   message?: string;
   /** Scrolls. It renders in the SheetHost, so it sees no context that the screen provides. */
   children?: ReactNode;
-  /** Buttons that stay visible below `children`. */
+  /** Buttons that stay visible below `children`. With large text they scroll with it. */
   footer?: ReactNode;
   onDismiss: () => void;
 }
@@ -27,6 +28,7 @@ interface ModalSheetProps {
 function SheetView({ title, message, children, footer, onDismiss }: ModalSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const bottomPadding = Math.max(insets.bottom, GUTTER);
   const { animateDismissal, dragGesture, backdropStyle, sheetStyle } = useSheetAnimation(onDismiss);
   useSheetRegistration(animateDismissal);
@@ -85,8 +87,9 @@ function SheetView({ title, message, children, footer, onDismiss }: ModalSheetPr
               </AppText>
             )}
             {children}
+            {isLargeText && footer}
           </SheetScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && !isLargeText && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

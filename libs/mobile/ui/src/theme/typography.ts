@@ -49,3 +49,14 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export const MAX_FONT_SCALE = 2;
 /** For text in a bar that cannot grow or wrap. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+// Headings grow less than body text, as the platforms' own do, so that a word still fits a line.
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.3,
+  headline: 1.4,
+  title: 1.75,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
+}
