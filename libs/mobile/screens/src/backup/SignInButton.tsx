@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     minHeight: 52,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     backgroundColor: colors.primaryFill,
   },

@@ -27,6 +27,7 @@ export function PackChoiceList({ selectedPackIds, onChange }: PackChoiceListProp
     <ListGroup>
       {PACKS.map((pack) => {
         const isSelected = selectedPackIds.includes(pack.id);
+        const isLocked = isPackLocked(pack, plan);
         return (
           <ListItem
             key={pack.id}
@@ -35,9 +36,8 @@ export function PackChoiceList({ selectedPackIds, onChange }: PackChoiceListProp
             leading={<CardIcon categoryId={pack.categoryId} />}
             title={pack.name}
             subtitle={pack.description}
-            trailing={
-              isPackLocked(pack, plan) ? <PlusBadge /> : <CheckIndicator isChecked={isSelected} />
-            }
+            badge={isLocked && <PlusBadge />}
+            trailing={!isLocked && <CheckIndicator isChecked={isSelected} />}
             onPress={() => togglePack(pack)}
           />
         );

@@ -1,6 +1,8 @@
 import type { PackItem } from '@holdall/domain';
-import { ActionButton, ListGroup, ListItem, TitledSection } from '@holdall/ui';
+import { ListGroup, ListItem, TitledSection } from '@holdall/ui';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
+import { InlineAction } from '../common/InlineAction';
 import { useItemDismissal } from './useItemDismissal';
 
 export function DismissedItems({ items }: { items: readonly PackItem[] }): ReactElement {
@@ -15,11 +17,10 @@ export function DismissedItems({ items }: { items: readonly PackItem[] }): React
             title={item.title}
             titleColor="secondaryText"
             action={
-              <ActionButton
+              <InlineAction
                 label="Bring back"
                 accessibleLabel={`Bring back: ${item.title}`}
-                variant="text"
-                isCompact
+                largeTextIcon={RotateCcw}
                 onPress={() => restoreItems([item])}
               />
             }

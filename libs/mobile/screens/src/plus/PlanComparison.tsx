@@ -104,7 +104,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   bodyRow: { borderTopWidth: 1, borderColor: colors.divider },
-  label: { flex: 3 },
+  label: { width: '42%' },
   stackedLabel: { width: '100%' },
-  cell: { flex: 2, alignItems: 'center' },
+  // A cell with no width of its own would stay on the line of a stacked label.
+  cell: { flexGrow: 1, width: '28%', alignItems: 'center' },
 }));

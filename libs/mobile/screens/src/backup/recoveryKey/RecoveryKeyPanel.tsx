@@ -7,6 +7,7 @@ import {
   createThemedStyles,
   RADII,
   SPACING,
+  useIsLargeText,
 } from '@holdall/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
@@ -28,6 +29,7 @@ const KEY_FIELD = {
 /** Shows a recovery key, with actions that copy and save it. */
 export function RecoveryKeyPanel({ recoveryKey }: { recoveryKey: string }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const copyField = useCopyField();
   const { shareSheet } = useServices();
@@ -46,7 +48,12 @@ export function RecoveryKeyPanel({ recoveryKey }: { recoveryKey: string }): Reac
 
   return (
     <>
-      <View accessible role="img" aria-label={`Recovery key: ${spelledKey}`} style={styles.panel}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Recovery key: ${spelledKey}`}
+        style={[styles.panel, isLargeText && styles.largeTextPanel]}
+      >
         {groups.map((group, index) => (
           <AppText
             key={index}
@@ -84,5 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.panel,
     backgroundColor: colors.panel,
   },
+  largeTextPanel: { columnGap: SPACING.xxl },
   group: { minWidth: 72, letterSpacing: 1.5 },
 }));

@@ -10,7 +10,6 @@ import {
   useAppSelector,
 } from '@holdall/features';
 import {
-  ActionButton,
   CategoryIcon,
   ConfirmationSheet,
   ListItem,
@@ -19,8 +18,10 @@ import {
   useShowSnackbar,
 } from '@holdall/ui';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { InlineAction } from '../../common/InlineAction';
 import { useAsyncAction } from '../../common/useAsyncAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlusBadge } from '../../plus/PlusBadge';
@@ -38,11 +39,10 @@ function BackupProgressItem({ percent }: { percent: number }): ReactElement {
         title={`Backing up… ${percent}%`}
         subtitle="Keep Holdall open"
         action={
-          <ActionButton
+          <InlineAction
             label="Cancel"
             accessibleLabel="Cancel backup"
-            variant="text"
-            isCompact
+            largeTextIcon={X}
             onPress={() => dispatch(cancelBackup())}
           />
         }

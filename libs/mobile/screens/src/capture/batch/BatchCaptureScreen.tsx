@@ -1,8 +1,10 @@
 import { formatCount, MAX_BATCH_PHOTO_COUNT, type Attachment } from '@holdall/domain';
 import { createPhotoAttachment, pickAttachments, useAppDispatch } from '@holdall/features';
-import { ActionButton, ConfirmationSheet } from '@holdall/ui';
+import { ConfirmationSheet } from '@holdall/ui';
 import type { StaticScreenProps } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactElement } from 'react';
+import { InlineAction } from '../../common/InlineAction';
 import { useAsyncAction } from '../../common/useAsyncAction';
 import { CameraCapture } from '../CameraCapture';
 import { BatchDestinations } from './BatchDestinations';
@@ -60,12 +62,17 @@ export function BatchCaptureScreen({
           title={
             photos.length > 0 ? `${photos.length} of ${MAX_BATCH_PHOTO_COUNT}` : 'Batch capture'
           }
-          hint={isFull ? 'This batch is full. Tap Review.' : 'One photo for each page'}
+          hint={isFull ? 'This batch is full and ready to review' : 'One photo for each page'}
           busyMessage={isImporting ? 'Adding photos…' : undefined}
           isShutterDisabled={isFull}
           trailingAction={
             photos.length > 0 && (
-              <ActionButton label="Review" variant="accent" onPress={() => setIsReviewing(true)} />
+              <InlineAction
+                label="Review"
+                largeTextIcon={ArrowRight}
+                isAccented
+                onPress={() => setIsReviewing(true)}
+              />
             )
           }
           notices={notices}

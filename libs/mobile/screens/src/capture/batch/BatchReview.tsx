@@ -35,7 +35,7 @@ export function BatchReview({
       <ScreenHeader
         variant="bar"
         title={formatCount(photos.length, 'photo')}
-        leading={<HeaderAction icon={ChevronLeft} label="Camera" onPress={onBack} />}
+        leading={<HeaderAction icon={ChevronLeft} label="Back" onPress={onBack} />}
       />
       <Animated.ScrollView ref={scrollableRef} contentContainerStyle={styles.content}>
         <AppText variant="small" color="secondaryText">

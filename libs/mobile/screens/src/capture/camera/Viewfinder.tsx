@@ -2,6 +2,7 @@ import {
   AppText,
   createThemedStyles,
   GUTTER,
+  MAX_BAR_FONT_SCALE,
   RADII,
   SPACING,
   useAnnouncement,
@@ -29,7 +30,13 @@ export function Viewfinder({ children, hint, busyMessage }: ViewfinderProps): Re
       <View style={[styles.overlay, isBusy && styles.busyOverlay]}>
         <View style={styles.message}>
           {isBusy && <ActivityIndicator aria-hidden color={colors.accentFill} />}
-          <AppText variant="caption" font="medium" align="center" style={styles.messageText}>
+          <AppText
+            variant="caption"
+            font="medium"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.messageText}
+          >
             {busyMessage ?? hint}
           </AppText>
         </View>

@@ -52,7 +52,7 @@ export function LinePicker({
     <ScreenLayout>
       <ScreenHeader
         variant="bar"
-        title="Pick the lines"
+        title="Pick lines"
         leading={<HeaderAction label="Retake" onPress={onRetake} />}
         trailing={
           <HeaderAction

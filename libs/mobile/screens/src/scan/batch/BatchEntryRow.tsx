@@ -15,6 +15,7 @@ import {
   StatusBadge,
   TOUCH_TARGET_SIZE,
   TouchTarget,
+  useIsLargeText,
 } from '@holdall/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
@@ -43,6 +44,7 @@ export function BatchEntryRow({
   onOpen,
 }: BatchEntryRowProps): ReactElement {
   const { review } = scan;
+  const isLargeText = useIsLargeText();
   const context = useAppSelector(selectDateContext);
   const { updatedCard, reminderOffers } = useAppSelector((state) => selectScanPlan(state, scan));
   const title = updatedCard?.title ?? getReviewTitle(review);
@@ -54,7 +56,9 @@ export function BatchEntryRow({
   if (status === 'saved') {
     return (
       <ListRowLayout
-        leading={<ScanTypeIcon typeId={review.typeId} size={THUMBNAIL_SIZE.width} />}
+        leading={
+          !isLargeText && <ScanTypeIcon typeId={review.typeId} size={THUMBNAIL_SIZE.width} />
+        }
         trailing={<StatusBadge label="Saved" tone="success" icon={Check} />}
       >
         {titleText}
@@ -82,7 +86,9 @@ export function BatchEntryRow({
   return (
     <ListRowLayout
       accessibilityHint="Opens its details"
-      leading={<AttachmentThumbnail attachment={scan.attachment} {...THUMBNAIL_SIZE} />}
+      leading={
+        !isLargeText && <AttachmentThumbnail attachment={scan.attachment} {...THUMBNAIL_SIZE} />
+      }
       action={checkbox}
       isDisabled={isDisabled}
       onPress={onOpen}

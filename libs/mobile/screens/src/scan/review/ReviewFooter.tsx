@@ -4,6 +4,7 @@ import {
   AppIcon,
   AppText,
   createThemedStyles,
+  MAX_BAR_FONT_SCALE,
   ScreenFooter,
   SPACING,
   type ActionButtonProps,
@@ -22,7 +23,11 @@ export function ReviewFooter({
       {saveFailure === undefined ? (
         <View style={styles.privacyNote}>
           <AppIcon icon={Lock} size={13} color="sensitiveText" />
-          <AppText variant="caption" color="secondaryText">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             Read on this phone
           </AppText>
         </View>

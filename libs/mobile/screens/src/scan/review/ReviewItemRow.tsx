@@ -11,6 +11,7 @@ import {
   StatusBadge,
   TOUCH_TARGET_SIZE,
   TouchTarget,
+  useIsLargeText,
 } from '@holdall/ui';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
@@ -34,6 +35,7 @@ export function ReviewItemRow({
   onToggle,
   onEdit,
 }: ReviewItemRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const locale = useAppSelector(selectLocale);
   const { field, isIncluded, isLowConfidence } = item;
   const isReplacement =
@@ -41,13 +43,16 @@ export function ReviewItemRow({
     savedField !== undefined &&
     savedField.value !== '' &&
     savedField.value !== field.value;
-  const action = isLowConfidence ? (
-    <TouchTarget aria-label={`Check ${field.label}`} style={styles.checkButton} onPress={onEdit}>
-      <StatusBadge label="Check" tone="warning" icon={Eye} />
-    </TouchTarget>
-  ) : (
-    <IconAction icon={Pencil} label={`Edit ${field.label}`} iconSize={18} onPress={onEdit} />
-  );
+  const actionLabel = `${isLowConfidence ? 'Check' : 'Edit'} ${field.label}`;
+  const checkBadge = isLowConfidence && <StatusBadge label="Check" tone="warning" icon={Eye} />;
+  const action =
+    checkBadge && !isLargeText ? (
+      <TouchTarget aria-label={actionLabel} style={styles.checkButton} onPress={onEdit}>
+        {checkBadge}
+      </TouchTarget>
+    ) : (
+      <IconAction icon={Pencil} label={actionLabel} iconSize={18} onPress={onEdit} />
+    );
   return (
     <ListRowLayout
       role="checkbox"
@@ -74,6 +79,7 @@ export function ReviewItemRow({
           Replaces {formatFieldValue(savedField, locale)}
         </AppText>
       )}
+      {isLargeText && <View style={styles.stackedBadge}>{checkBadge}</View>}
     </ListRowLayout>
   );
 }
@@ -82,6 +88,7 @@ const styles = StyleSheet.create({
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
   excludedValue: { textDecorationLine: 'line-through' },
+  stackedBadge: { alignItems: 'flex-start' },
   checkButton: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_SIZE,
