@@ -1,6 +1,6 @@
 import { isPackLocked, PACKS, type Pack } from '@holdall/domain';
 import { selectPlan, useAppSelector } from '@holdall/features';
-import { CheckIndicator, ListGroup, ListItem } from '@holdall/ui';
+import { CheckIndicator, ListGroup, ListItem, useIsLargeText } from '@holdall/ui';
 import type { ReactElement } from 'react';
 import { CardIcon } from '../common/CardIcon';
 import { PlusBadge } from '../plus/PlusBadge';
@@ -13,6 +13,7 @@ interface PackChoiceListProps {
 
 export function PackChoiceList({ selectedPackIds, onChange }: PackChoiceListProps): ReactElement {
   const plan = useAppSelector(selectPlan);
+  const isLargeText = useIsLargeText();
   const requestUpgrade = useUpgradeRequest();
 
   async function togglePack(pack: Pack): Promise<void> {
@@ -33,7 +34,7 @@ export function PackChoiceList({ selectedPackIds, onChange }: PackChoiceListProp
             key={pack.id}
             role="checkbox"
             aria-checked={isSelected}
-            leading={<CardIcon categoryId={pack.categoryId} />}
+            leading={!isLargeText && <CardIcon categoryId={pack.categoryId} />}
             title={pack.name}
             subtitle={pack.description}
             badge={isLocked && <PlusBadge />}

@@ -4,8 +4,9 @@ import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { HeroPanel } from '../plus/HeroPanel';
 import type { IllustrationRow } from './introductionPanels';
 
-/** At a font scale of 1. */
+// At a font scale of 1.
 const STACK_WIDTH = 358;
+const ROW_GAP = 20;
 
 function TiltedRow({ row }: { row: IllustrationRow }): ReactElement {
   const styles = useStyles();
@@ -26,7 +27,8 @@ function TiltedRow({ row }: { row: IllustrationRow }): ReactElement {
 /** A stack of example rows, scaled down to the space that the panel's text leaves. */
 export function PanelIllustration({ rows }: { rows: readonly IllustrationRow[] }): ReactElement {
   const styles = useStyles();
-  const stackWidth = STACK_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
+  const stackWidth = STACK_WIDTH * fontScale;
   const [panelSize, setPanelSize] = useState<LayoutRectangle>();
   const [stackHeight, setStackHeight] = useState<number>();
   const scale =
@@ -43,7 +45,7 @@ export function PanelIllustration({ rows }: { rows: readonly IllustrationRow[] }
       <View
         style={[
           styles.stack,
-          { width: stackWidth },
+          { width: stackWidth, gap: ROW_GAP * fontScale },
           scale ? { transform: [{ scale }] } : styles.unmeasured,
         ]}
         onLayout={(event) => setStackHeight(event.nativeEvent.layout.height)}
@@ -60,7 +62,6 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: 160 },
   stack: {
     position: 'absolute',
-    gap: 20,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xxl,
   },

@@ -12,6 +12,7 @@ import {
   ListGroup,
   RADII,
   SPACING,
+  useIsLargeText,
 } from '@holdall/ui';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -46,12 +47,13 @@ function SavedCardRow({ card }: { card: CardSummary }): ReactElement {
 
 function ItemActions({ item, cards }: Pick<ItemProgress, 'item' | 'cards'>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const addItemCard = useAddItemCard();
   const { dismissItems } = useItemDismissal();
   const addLabel = cards.length === 0 ? 'Add' : 'Add another';
   const unlistedCount = cards.length - MAX_LISTED_CARD_COUNT;
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, isLargeText && styles.wideActions]}>
       <ActionButton
         label={addLabel}
         accessibleLabel={`${addLabel}: ${item.title}`}
@@ -134,4 +136,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
+  wideActions: { paddingLeft: SPACING.lg },
 }));
