@@ -9,6 +9,7 @@ import {
   type Category,
 } from '../cards/categories';
 import { toCalendarDate } from '../dates/calendarDate';
+import { hasDuplicate } from '../hasDuplicate';
 import { packChoicesSchema, type PackChoices } from '../packs/packChoices';
 import { reminderSchema, type Reminder } from '../reminders/reminder';
 import { settingsSchema, type Settings } from '../settings/settings';
@@ -52,8 +53,7 @@ const cardEntrySchema = cardSchema
     attachments: z.array(
       attachmentSchema.extend({ localPath: z.string().regex(ATTACHMENT_ENTRY_PATH) }),
     ),
-  })
-  .refine(({ fields }) => !hasDuplicate(fields, 'key'));
+  });
 
 const remindersSchema = z.array(reminderSchema);
 
@@ -129,9 +129,6 @@ function assertSupportedFormat(manifestBytes: Uint8Array): void {
   }
 }
 
-function hasDuplicate<Item>(items: Item[], propertyName: keyof Item): boolean {
-  return new Set(items.map((item) => item[propertyName])).size !== items.length;
-}
 
 function assertUnique<Item>(
   typeName: string,

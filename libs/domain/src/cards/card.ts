@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendarDate';
+import { hasDuplicate } from '../hasDuplicate';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_LABEL_LENGTH = 60;
@@ -46,7 +47,7 @@ export const cardSchema = z.object({
   categoryId: z.string().min(1),
   templateId: z.string().optional(),
   packItemId: z.string().optional(),
-  fields: z.array(fieldSchema),
+  fields: z.array(fieldSchema).refine((fields) => !hasDuplicate(fields, 'key')),
   notes: z.string().max(MAX_NOTES_LENGTH),
   scannedText: z.string(),
   isIndexed: z.boolean(),

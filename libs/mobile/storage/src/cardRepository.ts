@@ -1,4 +1,4 @@
-import type { Card, CardSummary } from '@holdall/domain';
+import { cardSchema, type Card, type CardSummary } from '@holdall/domain';
 import type { SqlDatabase } from '@holdall/services';
 import {
   CARD_COLUMNS,
@@ -17,9 +17,14 @@ export interface CardRepository {
   /** Includes tombstones, notes and scanned text, in insertion order. */
   listCards(): Promise<Card[]>;
   findCard(cardId: string): Promise<Card | undefined>;
-  /** Also updates the search index, in several statements; call it in a transaction. */
+  /** Rejects when no card has `cardId`. */
+  getCard(cardId: string): Promise<Card>;
+  /**
+   * Rejects a `card` that cardSchema rejects, because no backup could hold it. Also updates the
+   * search index, in several statements; call it in a transaction.
+   */
   upsertCard(card: Card): Promise<void>;
-  /** Equals upsertCard for each of `cards`, whose ids are distinct, and is faster. */
+  /** A faster upsertCard for many `cards`, which must be validated and have distinct ids. */
   upsertCards(cards: readonly Card[]): Promise<void>;
   setDeletedAt(cardId: string, deletedAt: string | undefined): Promise<void>;
   setIsIndexed(cardIds: string[], isIndexed: boolean): Promise<void>;
@@ -75,6 +80,11 @@ async function upsertCards(database: SqlDatabase, cards: readonly Card[]): Promi
 }
 
 export function createCardRepository(database: SqlDatabase): CardRepository {
+  async function findCard(cardId: string): Promise<Card | undefined> {
+    const [row] = await database.executeSql<CardRow>(`${SELECT_CARDS} WHERE id = ?`, [cardId]);
+    return row && decodeCardRow(row);
+  }
+
   return {
     async listCardSummaries() {
       const rows = await database.executeSql<{ summaries_json: string }>(SELECT_SUMMARIES);
@@ -88,12 +98,17 @@ export function createCardRepository(database: SqlDatabase): CardRepository {
       return rows.map(decodeCardRow);
     },
 
-    async findCard(cardId) {
-      const [row] = await database.executeSql<CardRow>(`${SELECT_CARDS} WHERE id = ?`, [cardId]);
-      return row && decodeCardRow(row);
+    findCard,
+
+    async getCard(cardId) {
+      const card = await findCard(cardId);
+      if (!card) {
+        throw new Error(`No card with cardId ${cardId}`);
+      }
+      return card;
     },
 
-    upsertCard: (card) => upsertCards(database, [card]),
+    upsertCard: async (card) => upsertCards(database, [cardSchema.parse(card)]),
 
     upsertCards: (cards) => upsertCards(database, cards),
 

@@ -9,10 +9,7 @@ export interface CardDetails {
 /** Reads what the store does not hold: notes, scanned text and attachments. */
 export function loadCardDetails(cardId: string): AppThunk<CardDetails> {
   return async (_dispatch, _getState, { cardRepository, attachmentRepository }) => {
-    const card = await cardRepository.findCard(cardId);
-    if (!card) {
-      throw new Error(`No card with cardId ${cardId}`);
-    }
+    const card = await cardRepository.getCard(cardId);
     return { card, attachments: await attachmentRepository.listCardAttachments(cardId) };
   };
 }

@@ -53,7 +53,7 @@ async function writeCardRows(
 /**
  * Creates or updates a card and deletes its stored draft. Every route that adds or edits a card
  * calls this. `validatedDraft` is the output of buildCardFormSchema, and its attachments replace
- * the card's.
+ * the card's. Rejects, and changes nothing, when the result would not satisfy cardSchema.
  */
 export function saveCard(validatedDraft: CardDraft): AppThunk<SaveCardResult> {
   return enqueueCardWrite(async (dispatch, getState, dependencies) => {

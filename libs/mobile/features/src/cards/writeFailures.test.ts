@@ -84,6 +84,11 @@ async function describeCards(app: TestStore) {
   return (await Promise.all(descriptions)).sort();
 }
 
+async function countTombstonesAndDrafts({ store }: TestStore) {
+  const state = store.getState();
+  return [`tombstones: ${selectDeletedCards(state).length}`, `drafts: ${selectDrafts(state).length}`];
+}
+
 async function saveDraftsAndDescribeCards(app: TestStore) {
   for (const draft of selectDrafts(app.store.getState())) {
     await app.store.dispatch(saveCard(draft));
@@ -126,6 +131,13 @@ describe.each(FAILURE_MODES)('after failure mode "%s" at each write, and a relau
     expect(await collectFailureOutcomes(mode, prepareDeletion, describeCards)).toEqual([
       'Boiler (deleted): receipt; Kettle: note',
       'Boiler: receipt; Kettle: note',
+    ]);
+  });
+
+  it('a deletion discards the draft only together with the card', async () => {
+    expect(await collectFailureOutcomes(mode, prepareDeletion, countTombstonesAndDrafts)).toEqual([
+      'tombstones: 0; drafts: 1',
+      'tombstones: 1; drafts: 0',
     ]);
   });
 
