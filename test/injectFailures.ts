@@ -6,47 +6,64 @@ export const FAILURE_MODES = ['error', 'kill'] as const;
 type FailureMode = (typeof FAILURE_MODES)[number];
 type Operation = () => Promise<unknown>;
 
+/** Until mocks are restored, each of `methodNames` first awaits `beforeCall`, which can reject. */
+export function interceptMethods(
+  service: object,
+  methodNames: string[],
+  beforeCall: (...parameters: string[]) => unknown,
+) {
+  for (const methodName of methodNames) {
+    const method = service[methodName];
+    jest.spyOn(service, methodName).mockImplementation(async (...parameters) => {
+      await beforeCall(...parameters);
+      return method(...parameters);
+    });
+  }
+}
+
+/** Does what SQLite does after a killed process. */
+export async function rollBackOpenTransaction({ fakes: { database } }: TestStore) {
+  // The savepoint opens a transaction when there is none.
+  await database.executeSql('SAVEPOINT before_kill');
+  await database.executeSql('ROLLBACK');
+}
+
 /** Returns whether `runOperation` reached the storage call at `failureIndex`. */
 async function runWithFailure(
-  { fakes: { database, fileSystem } }: TestStore,
+  app: TestStore,
   runOperation: Operation,
   mode: FailureMode,
   failureIndex: number,
 ) {
+  const { database, fileSystem } = app.fakes;
   const { writeBytes } = fileSystem;
   let callCount = 0;
 
-  /** A failed call leaves an empty file at the path in parameter `targetIndex`. */
-  function interceptMethod(service: object, name: string, targetIndex?: number) {
-    const method = service[name];
-    jest.spyOn(service, name).mockImplementation(async (...parameters) => {
-      const callIndex = callCount;
-      callCount += 1;
-      if (callIndex < failureIndex || (callIndex > failureIndex && mode === 'error')) {
-        return method(...parameters);
-      }
-      if (callIndex === failureIndex && targetIndex !== undefined) {
-        await writeBytes(parameters[targetIndex], new Uint8Array());
-      }
-      return mode === 'kill'
-        ? new Promise(() => undefined)
-        : Promise.reject(new Error(`Injected failure in ${name}`));
-    });
+  /** A failed call leaves an empty file at `targetPath`. */
+  async function beginCall(targetPath?: string) {
+    const callIndex = callCount;
+    callCount += 1;
+    if (callIndex < failureIndex || (callIndex > failureIndex && mode === 'error')) {
+      return;
+    }
+    if (callIndex === failureIndex && targetPath !== undefined) {
+      await writeBytes(targetPath, new Uint8Array());
+    }
+    if (mode === 'error') {
+      throw new Error(`Injected failure at callIndex ${callIndex}`);
+    }
+    await new Promise(() => undefined);
   }
 
-  interceptMethod(database, 'executeSql');
-  interceptMethod(fileSystem, 'createDirectory');
-  interceptMethod(fileSystem, 'deletePath');
-  interceptMethod(fileSystem, 'moveFile');
-  interceptMethod(fileSystem, 'writeBytes', 0);
-  interceptMethod(fileSystem, 'copyFile', 1);
+  interceptMethods(database, ['executeSql'], () => beginCall());
+  interceptMethods(fileSystem, ['createDirectory', 'deletePath', 'moveFile'], () => beginCall());
+  interceptMethods(fileSystem, ['writeBytes'], (path) => beginCall(path));
+  interceptMethods(fileSystem, ['copyFile'], (_sourcePath, targetPath) => beginCall(targetPath));
   void Promise.allSettled([runOperation()]);
   await flushPromises();
   jest.restoreAllMocks();
   if (mode === 'kill') {
-    // A kill rolls back the open transaction. The savepoint opens one when there is none.
-    await database.executeSql('SAVEPOINT before_kill');
-    await database.executeSql('ROLLBACK');
+    await rollBackOpenTransaction(app);
   }
   return callCount > failureIndex;
 }

@@ -29,7 +29,7 @@ export interface Simulation {
 }
 
 /** Random values; each command reads those that it needs. */
-export interface CommandInput extends Pick<ReminderRule, 'leadDays' | 'repeat' | 'repeatInterval'> {
+interface CommandInput extends Pick<ReminderRule, 'leadDays' | 'repeat' | 'repeatInterval'> {
   targetIndex: number;
   dayCount: number;
   hasOwnDate: boolean;

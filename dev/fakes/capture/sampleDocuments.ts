@@ -1,12 +1,12 @@
 import type { ImageSize, RecognizedLine } from '@holdall/domain';
 
-export interface SampleLine extends RecognizedLine {
+interface SampleLine extends RecognizedLine {
   frame: NonNullable<RecognizedLine['frame']>;
   isBold: boolean;
 }
 
 /** An invented document. Its picture is drawn from `lines`, so the frames always match it. */
-export interface SampleDocument {
+interface SampleDocument {
   imageSize: ImageSize;
   paperColor: string;
   inkColor?: string;

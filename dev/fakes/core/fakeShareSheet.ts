@@ -1,7 +1,7 @@
 import type { FileSystem, ShareOutcome, ShareSheet } from '@holdall/services';
 import type { FakeOutcomes } from '../fakeOutcomes';
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   mimeType: string;
   bytes: Uint8Array;

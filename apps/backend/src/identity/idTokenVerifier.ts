@@ -3,7 +3,7 @@ import { computeSha256 } from './credentials';
 
 export type ProviderName = 'apple' | 'google';
 
-export interface SignInProof {
+interface SignInProof {
   provider: ProviderName;
   idToken: string;
   /** The token's `nonce` claim is its SHA-256, so a token alone cannot open a session. */

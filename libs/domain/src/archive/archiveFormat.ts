@@ -17,8 +17,7 @@ import { addFailureReason, BackupError } from './backupError';
 
 const FORMAT_VERSION = 1;
 
-export const ARCHIVE_DOCUMENT_NAMES = ['manifest.json', 'cards.json', 'reminders.json'] as const;
-export type ArchiveDocumentName = (typeof ARCHIVE_DOCUMENT_NAMES)[number];
+type ArchiveDocumentName = 'manifest.json' | 'cards.json' | 'reminders.json';
 
 /** "attachments/0b0e3c5e-7d0c-4c53-9d53-0f6f0c1d2e3f.jpg". Lower case, as a volume may ignore case. */
 const ATTACHMENT_ENTRY_PATH = /^attachments\/[a-z\d-]{1,64}\.[a-z\d]{1,8}$/;
@@ -47,13 +46,11 @@ const manifestSchema = z.object({
 
 const cardsSchema = z.array(z.looseObject({ id: z.string() }));
 
-const cardEntrySchema = cardSchema
-  .omit({ deletedAt: true })
-  .extend({
-    attachments: z.array(
-      attachmentSchema.extend({ localPath: z.string().regex(ATTACHMENT_ENTRY_PATH) }),
-    ),
-  });
+const cardEntrySchema = cardSchema.omit({ deletedAt: true }).extend({
+  attachments: z.array(
+    attachmentSchema.extend({ localPath: z.string().regex(ATTACHMENT_ENTRY_PATH) }),
+  ),
+});
 
 const remindersSchema = z.array(reminderSchema);
 
@@ -128,7 +125,6 @@ function assertSupportedFormat(manifestBytes: Uint8Array): void {
     );
   }
 }
-
 
 function assertUnique<Item>(
   typeName: string,

@@ -16,7 +16,7 @@ interface LaunchConditions {
   now: Date;
 }
 
-export type LaunchBackupAction = 'none' | 'retry' | 'backUpIfChanged';
+type LaunchBackupAction = 'none' | 'retry' | 'backUpIfChanged';
 
 export function getLaunchBackupAction({
   latestRecord,

@@ -4,9 +4,9 @@ import { getFileExtension } from './fileTypes';
 /** In the data directory: the files of saved cards. */
 export const ATTACHMENTS_DIRECTORY = 'attachments';
 /** In the data directory: one subdirectory for each draft that has new files. */
-export const DRAFTS_DIRECTORY = 'drafts';
+const DRAFTS_DIRECTORY = 'drafts';
 /** In the cache directory: thumbnails and page images. They are derived, and in no archive. */
-export const PREVIEWS_DIRECTORY = 'previews';
+const PREVIEWS_DIRECTORY = 'previews';
 
 export function getAttachmentPath({ id, mime }: Pick<Attachment, 'id' | 'mime'>): string {
   return `${ATTACHMENTS_DIRECTORY}/${id}.${getFileExtension(mime)}`;

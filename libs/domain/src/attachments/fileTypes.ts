@@ -1,13 +1,13 @@
 import type { AttachmentKind } from './attachment';
 
-export interface FileType {
+interface FileType {
   kind: AttachmentKind;
   mime: string;
   /** The first is used for stored files. */
   extensions: readonly string[];
 }
 
-export const FILE_TYPES: readonly FileType[] = [
+const FILE_TYPES: readonly FileType[] = [
   { kind: 'pdf', mime: 'application/pdf', extensions: ['pdf'] },
   { kind: 'image', mime: 'image/jpeg', extensions: ['jpg', 'jpeg', 'jfif'] },
   { kind: 'image', mime: 'image/png', extensions: ['png'] },

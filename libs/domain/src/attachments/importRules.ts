@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../cards/card';
+import { truncateText } from '../text/truncateText';
 import { MAX_ATTACHMENT_BYTES } from './attachment';
 import { FILE_EXTENSION } from './fileTypes';
-import { truncateText } from './truncateText';
 
 const NOTICE_PREDICATES = {
   unsupportedType: 'can’t be attached. Choose a PDF, an image or a text file.',

@@ -1,5 +1,5 @@
+import { truncateText } from '../text/truncateText';
 import type { Attachment } from './attachment';
-import { truncateText } from './truncateText';
 
 /** For each attachment. It bounds the search index for a long manual or log file. */
 export const MAX_RECOGNIZED_TEXT_LENGTH = 100_000;

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { MAX_NOTES_LENGTH } from '../cards/card';
+import { truncateText } from '../text/truncateText';
 import type { ImportProblem } from './importRules';
-import { truncateText } from './truncateText';
 
 /** The line end of Windows, "\r\n", or of classic Mac OS, "\r". */
 const CARRIAGE_RETURN_LINE_END = /\r\n?/g;

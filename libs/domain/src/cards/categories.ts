@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { foldText } from '../text/foldText';
 
-export const MAX_CATEGORY_NAME_LENGTH = 30;
+const MAX_CATEGORY_NAME_LENGTH = 30;
 
 export const categorySchema = z.object({
   id: z.string().min(1),

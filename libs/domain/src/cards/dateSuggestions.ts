@@ -6,7 +6,7 @@ import type { Field } from './card';
 
 // The fields in this file belong to a draft, so their values are input text.
 
-export interface DateSuggestion {
+interface DateSuggestion {
   label: string;
   date: CalendarDate;
 }

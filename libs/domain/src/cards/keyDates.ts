@@ -5,9 +5,9 @@ import type { Card, Field } from './card';
 
 export const EXPIRING_SOON_DAYS = 30;
 
-export type KeyDateStatus = 'upcoming' | 'expiringSoon' | 'expired';
+type KeyDateStatus = 'upcoming' | 'expiringSoon' | 'expired';
 
-export interface KeyDateBadge {
+interface KeyDateBadge {
   status: KeyDateStatus;
   label: string;
 }

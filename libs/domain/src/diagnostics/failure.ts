@@ -50,7 +50,7 @@ export const ERROR_CODES = [
 ] as const;
 
 export type OperationName = (typeof OPERATION_NAMES)[number];
-export type ErrorCode = (typeof ERROR_CODES)[number];
+type ErrorCode = (typeof ERROR_CODES)[number];
 
 /** SQLite: "database or disk is full"; Android: "ENOSPC"; iOS: "there isn’t enough space". */
 const DISK_FULL_MESSAGE = /disk is full|ENOSPC|no space left|enough space|out of space/i;

@@ -8,7 +8,7 @@ export type DocumentKind = 'identity' | 'receipt' | 'productLabel' | 'policy' | 
 export type IdentityDocumentType =
   'passport' | 'idCard' | 'visa' | 'residencePermit' | 'drivingLicence';
 
-export type DetailKey =
+type DetailKey =
   | 'merchant'
   | 'purchaseDate'
   | 'total'

@@ -1,5 +1,5 @@
 export { extractDetails } from './extractDetails';
-export type { DetailKey, DocumentKind, ExtractedDetail, Extraction, LineFrame } from './extraction';
+export type { ExtractedDetail, LineFrame } from './extraction';
 export * from './review/fitRegion';
 export * from './review/matchingCard';
 export * from './review/reminderOffers';

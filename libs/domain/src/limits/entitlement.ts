@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { MILLISECONDS_PER_DAY } from '../dates/calendarDate';
 
 /**
  * A declined Ask to Buy request sends no event, and an unanswered one expires after 24 hours.
  * Google Play reports a pending purchase on every query, which renews `pendingAt`.
  */
-const PENDING_TIMEOUT_MS = 24 * 60 * 60 * 1000;
+const PENDING_TIMEOUT_MS = MILLISECONDS_PER_DAY;
 
 export const entitlementSchema = z.object({
   plus: z.boolean(),

@@ -1,6 +1,6 @@
 import { findRegion } from '../text/findRegion';
 
-export type DecimalSeparator = '.' | ',';
+type DecimalSeparator = '.' | ',';
 
 // Intl ignores the region of a pair that it has no data for, such as en-BR or de-US.
 const DECIMAL_COMMA_REGIONS = new Set(

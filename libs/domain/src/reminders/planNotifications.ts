@@ -29,7 +29,7 @@ export interface PlannedNotification {
 }
 
 interface PlanContext extends ScheduleContext {
-  cardsById: ReadonlyMap<string, CardSummary>;
+  cards: readonly CardSummary[];
   locale: string;
 }
 
@@ -89,19 +89,26 @@ function listRepeatCandidates(nextCandidates: Candidate[], context: ScheduleCont
   return candidates.sort(compareCandidates);
 }
 
-function toReminderNotification(
-  { reminder, occurrence }: Candidate,
-  { cardsById, locale }: PlanContext,
-): PlannedNotification {
-  const card = cardsById.get(reminder.cardId);
-  if (!card) {
-    throw new Error(`cardsById lacks cardId ${reminder.cardId} of reminder ${reminder.id}`);
-  }
-  return {
-    id: buildNotificationId(reminder.id, occurrence.fireDate),
-    fireAt: occurrence.fireAt,
-    payload: buildNotificationPayload(card, reminder, occurrence, locale),
-  };
+function toReminderNotifications(
+  candidates: Candidate[],
+  { cards, locale }: PlanContext,
+): PlannedNotification[] {
+  // This runs after every save, so it indexes only the few cards that have a slot.
+  const cardIds = new Set(candidates.map(({ reminder }) => reminder.cardId));
+  const cardsById = new Map(
+    cards.filter(({ id }) => cardIds.has(id)).map((card) => [card.id, card]),
+  );
+  return candidates.map(({ reminder, occurrence }) => {
+    const card = cardsById.get(reminder.cardId);
+    if (!card) {
+      throw new Error(`cards lacks cardId ${reminder.cardId} of reminder ${reminder.id}`);
+    }
+    return {
+      id: buildNotificationId(reminder.id, occurrence.fireDate),
+      fireAt: occurrence.fireAt,
+      payload: buildNotificationPayload(card, reminder, occurrence, locale),
+    };
+  });
 }
 
 function toOverflowNotification({ occurrence }: Candidate): PlannedNotification {
@@ -127,9 +134,7 @@ export function planNotifications(
     candidates.length > MAX_PENDING_NOTIFICATIONS
       ? MAX_PENDING_NOTIFICATIONS - 1
       : candidates.length;
-  const notifications = candidates
-    .slice(0, slotCount)
-    .map((candidate) => toReminderNotification(candidate, context));
+  const notifications = toReminderNotifications(candidates.slice(0, slotCount), context);
   const [earliestOmitted] = candidates.slice(slotCount).sort(compareCandidates);
   return earliestOmitted
     ? [...notifications, toOverflowNotification(earliestOmitted)]

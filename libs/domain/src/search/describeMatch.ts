@@ -13,7 +13,7 @@ export interface MatchSnippet {
   field?: Field;
 }
 
-export interface MatchDescription {
+interface MatchDescription {
   title: TextSegment[];
   /** Absent when the title alone explains the match. */
   snippet?: MatchSnippet;

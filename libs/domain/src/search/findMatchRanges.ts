@@ -1,4 +1,5 @@
 import { isAsciiText } from '../text/foldText';
+import { toAlphanumeric } from '../text/toAlphanumeric';
 import { parseSearchQuery, type QueryClause } from './searchQuery';
 import { findWordMatches } from './searchTerms';
 import { foldToken, tokenizeText, type Token } from './tokenizeText';
@@ -16,8 +17,6 @@ export type RangesByWord = Map<string, MatchRange[]>;
 const CHARACTER_CLUSTER = /.\p{M}*/gu;
 /** One line without its terminator. */
 const LINE = /.+/g;
-/** What can lie between the tokens of a match in lower-case ASCII: "-" in "sn-4471". */
-const NON_ALPHANUMERIC_RUN = /[^a-z0-9]+/g;
 
 /** Returns the original range of the folded character `offset` after the start of a token. */
 function locateCharacter(tokens: readonly Token[], tokenIndex: number, offset: number): MatchRange {
@@ -48,10 +47,6 @@ function findWordRanges(tokens: readonly Token[], word: string): MatchRange[] {
   }));
 }
 
-function toAlphanumeric(text: string): string {
-  return text.toLowerCase().replace(NON_ALPHANUMERIC_RUN, '');
-}
-
 /**
  * Replaces the ASCII lines that cannot match any of `words` by spaces, which keeps every offset.
  * No match crosses a line break, and tokenizing whole scanned texts would dominate a keystroke.
@@ -59,9 +54,11 @@ function toAlphanumeric(text: string): string {
 function maskUnmatchedLines(text: string, words: string[]): string {
   const fragments = words.map(toAlphanumeric);
   return text.replace(LINE, (line) => {
+    if (!isAsciiText(line)) {
+      return line;
+    }
     const characters = toAlphanumeric(line);
-    const canMatch =
-      !isAsciiText(line) || fragments.some((fragment) => characters.includes(fragment));
+    const canMatch = fragments.some((fragment) => characters.includes(fragment));
     return canMatch ? line : ' '.repeat(line.length);
   });
 }

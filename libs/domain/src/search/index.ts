@@ -1,6 +1,6 @@
 export type { TextSegment } from './buildExcerpt';
 export * from './describeMatch';
-export { findMatchRanges, type MatchRange } from './findMatchRanges';
+export { findMatchRanges } from './findMatchRanges';
 export { buildSearchDocument } from './searchDocument';
 export * from './searchFilters';
 export * from './searchQuery';

@@ -6,7 +6,7 @@ import { listIndexTerms } from './searchTerms';
 const INDEX_LOCALE = 'en-GB';
 
 /** A card's index terms, in the groups that ranking distinguishes. */
-export interface SearchDocument {
+interface SearchDocument {
   titleTerms: string[];
   fieldTerms: string[];
   /** From notes and scanned text. */

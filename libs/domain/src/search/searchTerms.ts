@@ -45,7 +45,7 @@ export function listTermPrefixes(word: string): string[] {
   return FRAGMENT_WORD.test(word) ? [word, FRAGMENT_MARKER + word] : [word];
 }
 
-export interface WordMatch {
+interface WordMatch {
   tokenIndex: number;
   /** The start of the match in the token's folded text. */
   offset: number;

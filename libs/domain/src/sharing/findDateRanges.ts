@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { DATE_STOP_WORDS, MONTH_NUMBER_BY_NAME, ORDINAL_WORDS } from '../dates/dateWords';
+import { toAlphanumeric } from '../text/toAlphanumeric';
 import type { OmittedRange } from './omitRanges';
-import { toLiteral } from './toLiteral';
 
 /** A run of digits or of letters: "07MAR85" has "07", "MAR" and "85". */
 const TOKEN = /\p{Nd}+|[\p{L}\u0300-\u036f]+/gu;
@@ -33,7 +33,7 @@ function joinWords(firstWord: string, secondWord: string): string | undefined {
 function listTokens(text: string): Token[] {
   const tokens: Token[] = [];
   for (const match of text.matchAll(TOKEN)) {
-    const word = toLiteral(match[0]);
+    const word = toAlphanumeric(match[0]);
     const end = match.index + match[0].length;
     const previousToken = tokens.at(-1);
     const joinedWord = previousToken && joinWords(previousToken.word, word);

@@ -1,16 +1,16 @@
+import { toAlphanumeric } from '../text/toAlphanumeric';
 import type { OmittedRange } from './omitRanges';
-import { toLiteral } from './toLiteral';
 
 /** A code point and its combining accents: "e" followed by U+0301. */
 const ACCENTED_CHARACTER = /[\s\S][\u0300-\u036f]*/gu;
 
-/** Element N is the range in `text` that produces code unit N of `toLiteral(text)`. */
+/** Element N is the range in `text` that produces code unit N of `toAlphanumeric(text)`. */
 function listSourceRanges(text: string): OmittedRange[] {
   const literalLengths = new Map<string, number>();
   const sourceRanges: OmittedRange[] = [];
   let start = 0;
   for (const character of text.match(ACCENTED_CHARACTER) ?? []) {
-    const literalLength = literalLengths.get(character) ?? toLiteral(character).length;
+    const literalLength = literalLengths.get(character) ?? toAlphanumeric(character).length;
     literalLengths.set(character, literalLength);
     for (let count = 0; count < literalLength; count += 1) {
       sourceRanges.push({ start, end: start + character.length });
@@ -29,12 +29,12 @@ function listOccurrenceIndexes(text: string, literal: string): number[] {
   return indexes;
 }
 
-/** Finds `literals`, which are results of toLiteral, in any case, spacing and punctuation. */
+/** Finds `literals`, which are results of toAlphanumeric, in any case, spacing and punctuation. */
 export function findLiteralRanges(text: string, literals: string[]): OmittedRange[] {
   if (literals.length === 0) {
     return [];
   }
-  const textLiteral = toLiteral(text);
+  const textLiteral = toAlphanumeric(text);
   const sourceRanges = listSourceRanges(text);
   return literals.flatMap((literal) =>
     listOccurrenceIndexes(textLiteral, literal).map((index) => ({

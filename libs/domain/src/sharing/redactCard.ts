@@ -3,7 +3,7 @@ import { OMISSION_MARKER } from './omitRanges';
 import { collectSensitiveValues, redactText, type SensitiveValues } from './redactText';
 
 /** The parts of a card that may leave the app. */
-export interface RedactedCard {
+interface RedactedCard {
   title: string;
   /**
    * The fields that are not sensitive, without `options` and `previousValues`. A date or amount

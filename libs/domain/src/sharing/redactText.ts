@@ -1,11 +1,11 @@
 import type { Field } from '../cards/card';
 import type { CalendarDate } from '../dates/calendarDate';
+import { toAlphanumeric } from '../text/toAlphanumeric';
 import { findAmountRanges } from './findAmountRanges';
 import { findDateRanges, listDateReadings } from './findDateRanges';
 import { findLiteralRanges } from './findLiteralRanges';
 import { findMrzRanges } from './findMrzRanges';
 import { omitRanges } from './omitRanges';
-import { toLiteral } from './toLiteral';
 
 /** A shorter value, such as the size "32", occurs in unrelated text too often. */
 const MIN_LITERAL_LENGTH = 4;
@@ -33,9 +33,11 @@ function listValues(fields: Field[]): string[] {
 function listLiterals(value: string): string[] {
   const codes = value
     .split(PART_SEPARATOR)
-    .map(toLiteral)
+    .map(toAlphanumeric)
     .filter((part) => part.length >= MIN_CODE_LENGTH && DIGIT.test(part));
-  return [toLiteral(value), ...codes].filter((literal) => literal.length >= MIN_LITERAL_LENGTH);
+  return [toAlphanumeric(value), ...codes].filter(
+    (literal) => literal.length >= MIN_LITERAL_LENGTH,
+  );
 }
 
 export function collectSensitiveValues(sensitiveFields: Field[]): SensitiveValues {
@@ -51,7 +53,7 @@ export function collectSensitiveValues(sensitiveFields: Field[]): SensitiveValue
 export function redactText(text: string, values: SensitiveValues): string {
   // Few texts repeat a value, so cheap tests come first. Every written form of an amount has its
   // integer digits, and every form of a date has the last two digits of its year.
-  const textLiteral = toLiteral(text);
+  const textLiteral = toAlphanumeric(text);
   const amounts = values.amounts.filter((amount) =>
     textLiteral.includes(String(parseInt(amount, 10))),
   );

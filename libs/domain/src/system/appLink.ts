@@ -11,8 +11,7 @@ export interface NewCardLink {
   parameters: ReadonlyMap<string, string>;
 }
 
-export type AppLink =
-  { type: 'tab'; tabName: TabName } | { type: 'card'; cardId: string } | NewCardLink;
+type AppLink = { type: 'tab'; tabName: TabName } | { type: 'card'; cardId: string } | NewCardLink;
 
 /** Captures the host, path segment and query of "holdall://new/warranty?title=Kettle". */
 const APP_URL = /^holdall:\/\/(\w+)(?:\/([\w-]+))?\/?(?:\?([^#]*))?(?:#.*)?$/i;

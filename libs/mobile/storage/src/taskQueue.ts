@@ -9,3 +9,18 @@ export function createTaskQueue(): TaskQueue {
     return result;
   };
 }
+
+/** Returns a function that enqueues `task`. Calls made before a queued run starts share that run. */
+export function createCoalescedTask(
+  enqueueTask: TaskQueue,
+  task: () => Promise<void>,
+): () => Promise<void> {
+  let queuedRun: Promise<void> | undefined;
+  return () => {
+    queuedRun ??= enqueueTask(() => {
+      queuedRun = undefined;
+      return task();
+    });
+    return queuedRun;
+  };
+}

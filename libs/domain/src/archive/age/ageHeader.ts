@@ -25,7 +25,7 @@ interface ScryptStanza {
   wrappedKey: Uint8Array;
 }
 
-export interface AgeHeader {
+interface AgeHeader {
   bytes: Uint8Array;
   fileKey: Uint8Array;
 }

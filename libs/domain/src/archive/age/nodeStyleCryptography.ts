@@ -21,7 +21,7 @@ interface StreamCipher {
 }
 
 /** The part of node:crypto that react-native-quick-crypto also implements. */
-export interface NodeStyleCrypto {
+interface NodeStyleCrypto {
   randomBytes(byteCount: number): Uint8Array;
   createHash(digest: 'sha256'): Sha256Hash;
   createHmac(digest: 'sha256', key: Uint8Array): Sha256Hash;

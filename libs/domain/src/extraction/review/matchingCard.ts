@@ -1,22 +1,17 @@
 import type { CardSummary, Field } from '../../cards/card';
 import { foldText } from '../../text/foldText';
+import { toAlphanumeric } from '../../text/toAlphanumeric';
 import { listReviewedFields, type ScanReview } from './scanReview';
 
 /** Shorter numbers coincide by chance. */
 const MIN_NUMBER_LENGTH = 4;
-/** The punctuation in "FH-7731 406/2". */
-const SEPARATOR = /[\s./_-]/g;
-
-function normalizeNumber(value: string): string {
-  return foldText(value).replace(SEPARATOR, '');
-}
 
 /** A field that the user added can hold a number as sensitive text. */
 function hasNumber(field: Field, normalizedNumber: string): boolean {
   const isIdentifier =
     field.type === 'serial' ||
     (field.isSensitive && (field.type === 'text' || field.type === 'number'));
-  return isIdentifier && normalizeNumber(field.value) === normalizedNumber;
+  return isIdentifier && toAlphanumeric(field.value) === normalizedNumber;
 }
 
 /** Finds the card with the scanned document, serial or policy number, whatever its punctuation. */
@@ -24,7 +19,7 @@ export function findMatchingCard(
   cards: readonly CardSummary[],
   review: ScanReview,
 ): CardSummary | undefined {
-  const number = normalizeNumber(
+  const number = toAlphanumeric(
     listReviewedFields(review).find(({ type }) => type === 'serial')?.value ?? '',
   );
   if (number.length < MIN_NUMBER_LENGTH) {
@@ -41,7 +36,7 @@ export function findCorrespondingField(
   const { key, label, type, value, isKeyDate } = scannedField;
   const sameNumberField =
     type === 'serial'
-      ? cardFields.find((field) => hasNumber(field, normalizeNumber(value)))
+      ? cardFields.find((field) => hasNumber(field, toAlphanumeric(value)))
       : undefined;
   const sameNameField = cardFields.find(
     (field) =>

@@ -1,5 +1,5 @@
-import { truncateText } from '../../attachments/truncateText';
 import { MAX_TITLE_LENGTH } from '../../cards/card';
+import { truncateText } from '../../text/truncateText';
 import { listReviewedFields, type ScanReview } from './scanReview';
 import { SCAN_TYPES } from './scanTypes';
 

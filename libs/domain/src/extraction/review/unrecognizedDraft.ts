@@ -1,7 +1,7 @@
 import { joinLines, type RecognizedLine } from '../../attachments/recognizedText';
-import { truncateText } from '../../attachments/truncateText';
 import { MAX_NOTES_LENGTH } from '../../cards/card';
 import { createBlankDraft, type CardDraft } from '../../cards/cardDraft';
+import { truncateText } from '../../text/truncateText';
 
 /** The draft that the editor opens for a document of no known kind. */
 export function createUnrecognizedDraft(

@@ -1,7 +1,7 @@
 import type { ZipPicker } from '@holdall/services';
-import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { transferDocument } from '../capture/deviceFilePicker';
+import { isPickerCancellation, transferDocument } from '../capture/deviceFilePicker';
 import { deviceFileSystem } from '../core/deviceFileSystem';
 
 // Mail and cloud providers on Android report a ZIP under any of these MIME types.
@@ -16,7 +16,7 @@ export const deviceZipPicker: ZipPicker = {
       await transferDocument(deviceFileSystem, file.uri, targetPath);
       return 'picked';
     } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      if (isPickerCancellation(error)) {
         return 'cancelled';
       }
       throw error;

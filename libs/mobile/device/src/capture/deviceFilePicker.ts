@@ -20,6 +20,10 @@ function decodeFileUri(uri: string): string {
   return decodeURIComponent(uri.slice(FILE_URI_PREFIX.length));
 }
 
+export function isPickerCancellation(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
+
 async function pickDocuments(maxCount: number): Promise<DocumentPickerResponse[]> {
   // Each text format has its own MIME type on Android, and conforms to one of two types on iOS.
   const textTypes =
@@ -30,7 +34,7 @@ async function pickDocuments(maxCount: number): Promise<DocumentPickerResponse[]
       allowMultiSelection: maxCount > 1,
     });
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    if (isPickerCancellation(error)) {
       return [];
     }
     throw error;

@@ -1,13 +1,13 @@
-import type { CardDraft, CardSummary, Category } from '@holdall/domain';
+import type { CardDraft, CardSummary, Category, PackChoices, Reminder } from '@holdall/domain';
 import type { Repositories } from '@holdall/storage';
-import { readPackSnapshot, type PackSnapshot } from '../packs/packSnapshot';
-import { readReminderSnapshot, type ReminderSnapshot } from '../reminders/reminderSnapshot';
 
 /** The records that the store holds. Notes, scanned text and attachments load on demand. */
-export interface VaultSnapshot extends ReminderSnapshot, PackSnapshot {
+export interface VaultSnapshot {
   cards: CardSummary[];
   customCategories: Category[];
   drafts: CardDraft[];
+  reminders: Reminder[];
+  packChoices: PackChoices;
 }
 
 export async function readVaultSnapshot(repositories: Repositories): Promise<VaultSnapshot> {
@@ -15,7 +15,7 @@ export async function readVaultSnapshot(repositories: Repositories): Promise<Vau
     cards: await repositories.cardRepository.listCardSummaries(),
     customCategories: await repositories.categoryRepository.listCustomCategories(),
     drafts: await repositories.draftRepository.listDrafts(),
-    ...(await readReminderSnapshot(repositories)),
-    ...(await readPackSnapshot(repositories)),
+    reminders: await repositories.reminderRepository.listReminders(),
+    packChoices: await repositories.packRepository.getPackChoices(),
   };
 }

@@ -142,10 +142,17 @@ it.each(['shared', 'cancelled', 'failed'])(
   },
 );
 
-it('keeps the shared ZIP until the next launch on Android', async () => {
+it('keeps the shared ZIP for the receiving app on Android', async () => {
+  const app = await launchVault(COMPLETE_VAULT, { outcomes: { platform: 'android' } });
+
+  await exportZip(app);
+
+  expect(listTemporaryFiles(app)).toEqual([expect.stringMatching(/\.zip$/)]);
+});
+
+it('deletes the shared ZIP at the next launch on Android', async () => {
   const app = await launchVault(COMPLETE_VAULT, { outcomes: { platform: 'android' } });
   await exportZip(app);
-  expect(listTemporaryFiles(app)).toEqual([expect.stringMatching(/\.zip$/)]);
 
   await relaunchStore(app);
 

@@ -8,7 +8,7 @@ import { readVaultContent } from './archive/readVault';
 import { writeArchive } from './archive/writeArchive';
 import { throwIfAborted } from './backupResult';
 
-export type ExportResult =
+type ExportResult =
   | { status: 'plusRequired' | 'cancelled' }
   /** Each of `incompleteCardTitles` has an unreadable attachment, which the export omits. */
   | { status: 'shared'; incompleteCardTitles: string[] };

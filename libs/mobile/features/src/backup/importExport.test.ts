@@ -127,7 +127,7 @@ it('ignores the free plan’s card limit', async () => {
   expect(selectActiveCards(app.store.getState())).toHaveLength(27);
 });
 
-it('previews the counts, and changes nothing when the user declines', async () => {
+it('previews the counts', async () => {
   const app = await launchVault({ cards: [{ ...SHOES, updatedAt: OLDER_INSTANT }] });
   const confirmImport = jest.fn(async () => false);
   app.fakes.zipPicker.queuedFiles.push(zipBytes);
@@ -137,6 +137,14 @@ it('previews the counts, and changes nothing when the user declines', async () =
   expect(confirmImport).toHaveBeenCalledWith(
     expect.objectContaining({ addedCount: 1, updatedCount: 1, keptCount: 0 }),
   );
+});
+
+it('changes nothing when the user declines', async () => {
+  const app = await launchVault({ cards: [{ ...SHOES, updatedAt: OLDER_INSTANT }] });
+  app.fakes.zipPicker.queuedFiles.push(zipBytes);
+
+  await app.store.dispatch(importExport(async () => false));
+
   expect(await listStoredTitles(app)).toEqual(['Shoes']);
 });
 

@@ -1,8 +1,8 @@
 import { joinRecognizedTexts, type Attachment } from '@holdall/domain';
 import { reportFailure } from '../app/actions';
 import { patchCards } from '../cards/cardsSlice';
+import { createThunkQueue } from '../store/createThunkQueue';
 import type { AppThunk } from '../store/types';
-import { createThunkQueue } from './createThunkQueue';
 import { extractAttachmentText } from './recognizeText';
 
 /** A file that crashes the recogniser must not crash every launch. */

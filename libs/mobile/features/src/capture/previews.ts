@@ -5,12 +5,12 @@ import {
   MAX_THUMBNAIL_DIMENSION,
   type Attachment,
 } from '@holdall/domain';
+import { createThunkQueue } from '../store/createThunkQueue';
 import type { AppThunk } from '../store/types';
 import { resolveLocalPath, resolvePreviewDirectory } from './absolutePaths';
-import { createThunkQueue } from './createThunkQueue';
 
 export type AttachmentFile = Pick<Attachment, 'kind' | 'localPath'>;
-export type Thumbnail = { type: 'image'; uri: string } | { type: 'text' | 'locked' };
+type Thumbnail = { type: 'image'; uri: string } | { type: 'text' | 'locked' };
 
 /** A character takes at most 4 bytes, as CRLF does in UTF-16. The rest covers a byte order mark. */
 const MAX_TEXT_READ_BYTES = (MAX_RECOGNIZED_TEXT_LENGTH + 4) * 4;

@@ -10,11 +10,11 @@ import type { Repositories } from '@holdall/storage';
 import type { Dependencies } from '../store/types';
 import { resolveLocalPath } from './absolutePaths';
 
-export interface AttachmentChanges {
+interface AttachmentChanges {
   attachments: Attachment[];
   removedAttachments: Attachment[];
   /** Undefined when the change adds, removes and reorders no text. */
-  scannedText: string | undefined;
+  scannedText?: string;
 }
 
 async function copyDraftFile(
@@ -78,7 +78,7 @@ export function planAttachmentChanges(
   };
 }
 
-/** Runs in saveCard's transaction, after the card's own row is written. */
+/** Call it in a transaction, after the rows of the attachments' cards are written. */
 export async function writeAttachmentRows(
   { attachmentRepository }: Repositories,
   { attachments, removedAttachments }: AttachmentChanges,

@@ -16,7 +16,7 @@ import type { RootState } from '../store/types';
 import { cardsSlice } from './cardsSlice';
 
 /** Includes tombstones. */
-const selectAllCards = cardsSlice.selectSlice;
+export const selectAllCards = cardsSlice.selectSlice;
 
 /** Includes tombstones. */
 export const selectCardsById = createSelector(

@@ -10,13 +10,11 @@ export const cardsSlice = createSlice({
   name: 'cards',
   initialState: [] as CardSummary[],
   reducers: {
-    upsertCards(state, action: PayloadAction<CardSummary[]>) {
+    upsertCard(state, { payload: card }: PayloadAction<CardSummary>) {
       const cards = [...original(state)];
-      for (const card of action.payload) {
-        // An edited card keeps its index, which lets regroupCards find the change.
-        const index = cards.findIndex(({ id }) => id === card.id);
-        cards[index === -1 ? cards.length : index] = card;
-      }
+      // An edited card keeps its index, which lets regroupCards find the change.
+      const index = cards.findIndex(({ id }) => id === card.id);
+      cards[index === -1 ? cards.length : index] = card;
       return freeze(cards);
     },
     patchCards(state, action: PayloadAction<{ cardIds: string[]; changes: Partial<CardSummary> }>) {
@@ -44,4 +42,4 @@ export const cardsSlice = createSlice({
       ),
 });
 
-export const { upsertCards, patchCards, removeCards } = cardsSlice.actions;
+export const { upsertCard, patchCards, removeCards } = cardsSlice.actions;

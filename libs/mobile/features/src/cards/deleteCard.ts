@@ -6,7 +6,7 @@ import { selectIsCardLimitReached } from './cardSelectors';
 import { patchCards } from './cardsSlice';
 import { enqueueCardWrite } from './cardWriteQueue';
 
-export type RestoreCardResult = 'restored' | 'cardLimitReached' | 'reminderLimitReached';
+type RestoreCardResult = 'restored' | 'cardLimitReached' | 'reminderLimitReached';
 
 /** Leaves a tombstone, which Recently deleted lists, and discards the card's stored draft. */
 export function deleteCard(cardId: string): AppThunk {

@@ -10,7 +10,10 @@ it.each([
   ['a title of 121 characters', { title: 'x'.repeat(121) }],
   ['a date as input text', { fields: [buildKeyDateField('29/01/2027')] }],
   ['an amount as input text', { fields: [buildField({ type: 'money', value: '12,5' })] }],
-  ['a duplicate field key', { fields: [buildField({ key: 'model' }), buildField({ key: 'model' })] }],
+  [
+    'a duplicate field key',
+    { fields: [buildField({ key: 'model' }), buildField({ key: 'model' })] },
+  ],
 ])('refuses a card with %s', async (_description, overrides) => {
   const app = await launchStore();
 

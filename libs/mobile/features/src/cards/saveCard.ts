@@ -19,7 +19,7 @@ import { setCardReminders } from '../reminders/remindersSlice';
 import { rescheduleCardReminders } from '../reminders/rescheduleCardReminders';
 import type { AppThunk } from '../store/types';
 import { selectCardById, selectIsCardLimitReached } from './cardSelectors';
-import { upsertCards } from './cardsSlice';
+import { upsertCard } from './cardsSlice';
 import { enqueueCardWrite } from './cardWriteQueue';
 
 export type SaveCardResult = 'saved' | 'cardLimitReached';
@@ -69,7 +69,7 @@ export function saveCard(validatedDraft: CardDraft): AppThunk<SaveCardResult> {
     const { card, reminders } = await dependencies.runTransaction((repositories) =>
       writeCardRows(repositories, draft, dependencies.clock.getNow()),
     );
-    dispatch(upsertCards([toCardSummary(card)]));
+    dispatch(upsertCard(toCardSummary(card)));
     dispatch(setCardReminders({ cardId: card.id, reminders }));
     dispatch(removeDraft(card.id));
     await dispatch(deleteScheduledFiles([card.id]));

@@ -86,7 +86,10 @@ async function describeCards(app: TestStore) {
 
 async function countTombstonesAndDrafts({ store }: TestStore) {
   const state = store.getState();
-  return [`tombstones: ${selectDeletedCards(state).length}`, `drafts: ${selectDrafts(state).length}`];
+  return [
+    `tombstones: ${selectDeletedCards(state).length}`,
+    `drafts: ${selectDrafts(state).length}`,
+  ];
 }
 
 async function saveDraftsAndDescribeCards(app: TestStore) {

@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { replaceVault, resetInstallation } from '../app/actions';
 import { selectActiveCards } from '../cards/cardSelectors';
-import { upsertCards } from '../cards/cardsSlice';
+import { upsertCard } from '../cards/cardsSlice';
 import type { AppThunk, FeatureContext, RootState, SyncThunk } from '../store/types';
 import { setPacksSelected } from './packChoices';
 
@@ -51,7 +51,7 @@ export function startOnboarding({
 }: FeatureContext): void {
   dispatch(setOnboarding(readPersistedValue(dependencies.keyValueStore, PERSISTED_ONBOARDING)));
   startListening({
-    matcher: isAnyOf(replaceVault, upsertCards),
+    matcher: isAnyOf(replaceVault, upsertCard),
     // Without the stored flag, deleting the last card would reopen onboarding.
     effect: () => {
       const state = getState();

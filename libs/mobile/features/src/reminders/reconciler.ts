@@ -1,9 +1,9 @@
 import { listFiredNotificationIds, planNotifications, refreshReminder } from '@holdall/domain';
-import { createTaskQueue } from '@holdall/storage';
+import { createCoalescedTask, createTaskQueue } from '@holdall/storage';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { enterForeground, reportFailure, resetInstallation } from '../app/actions';
 import { selectLocale, selectVaultStatus } from '../app/appSlice';
-import { selectCardsById } from '../cards/cardSelectors';
+import { selectAllCards } from '../cards/cardSelectors';
 import type { AppThunk, FeatureContext, RootState } from '../store/types';
 import { setHasSchedulingFailed, setNotificationPermission } from './notificationsSlice';
 import { createNotificationWriter, type NotificationWriter } from './notificationWriter';
@@ -43,7 +43,7 @@ function reconcileNotifications(writeNotifications: NotificationWriter): AppThun
 
     const notifications = planNotifications(reminders, {
       ...context,
-      cardsById: selectCardsById(state),
+      cards: selectAllCards(state),
       locale: selectLocale(state),
     });
     writeScheduledFireTimes(dependencies, notifications);
@@ -63,10 +63,9 @@ export function startReconciler({
 }: FeatureContext): () => Promise<void> {
   const writeNotifications = createNotificationWriter(dependencies.notifier);
   const enqueueTask = createTaskQueue();
-  let queuedRun: Promise<void> | undefined;
+  const enqueueReconciliation = createCoalescedTask(enqueueTask, runReconciliation);
 
   async function runReconciliation(): Promise<void> {
-    queuedRun = undefined;
     // A store without its vault has no reminders, and would cancel every notification.
     if (selectVaultStatus(getState()) !== 'ready') {
       return;
@@ -78,12 +77,6 @@ export function startReconciler({
       dispatch(reportFailure('scheduleNotifications', error));
       dispatch(setHasSchedulingFailed(true));
     }
-  }
-
-  /** Requests that arrive before a queued run starts share that run. */
-  function enqueueReconciliation(): Promise<void> {
-    queuedRun ??= enqueueTask(runReconciliation);
-    return queuedRun;
   }
 
   startListening({

@@ -13,7 +13,7 @@ import {
   type Renewal,
 } from '@holdall/domain';
 import { selectLocale } from '../app/appSlice';
-import { upsertCards } from '../cards/cardsSlice';
+import { upsertCard } from '../cards/cardsSlice';
 import { selectDraftById, upsertDraft } from '../drafts/draftsSlice';
 import type { AppThunk, RootState } from '../store/types';
 import { selectCanAddReminders } from './reminderSelectors';
@@ -92,7 +92,7 @@ export function renewCard(cardId: string, renewal: Renewal): AppThunk<ReminderRu
       }
       return { card, draft, reminders: await reminderRepository.listCardReminders(cardId) };
     });
-    dispatch(upsertCards([toCardSummary(saved.card)]));
+    dispatch(upsertCard(toCardSummary(saved.card)));
     dispatch(setCardReminders({ cardId, reminders: saved.reminders }));
     if (saved.draft) {
       dispatch(upsertDraft(saved.draft));

@@ -3,15 +3,15 @@ import { createStorage } from '@holdall/storage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { reportFailure } from '../app/actions';
 import { startLifecycle } from '../app/lifecycle';
-import { startBackup } from '../backup/registration';
-import { startCapture } from '../capture/registration';
+import { startBackup } from '../backup/startBackup';
+import { startCapture } from '../capture/startCapture';
 import { startTombstonePurge } from '../cards/purgeCards';
-import { startPacks } from '../packs/registration';
-import { startPlus } from '../plus/registration';
-import { startPrivacy } from '../privacy/registration';
-import { startReminders } from '../reminders/registration';
+import { startOnboarding } from '../packs/onboarding';
+import { startPlus } from '../plus/startPlus';
+import { startPrivacy } from '../privacy/startPrivacy';
+import { startReminders } from '../reminders/startReminders';
 import { startSettings } from '../settings/settings';
-import { startSystemIntegration } from '../system/registration';
+import { startSystemIntegration } from '../system/startSystemIntegration';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, AppStore, Dependencies, RootState } from './types';
 
@@ -20,7 +20,7 @@ const FEATURE_START_FUNCTIONS = [
   startLifecycle,
   startSettings,
   startPlus,
-  startPacks,
+  startOnboarding,
   startTombstonePurge,
   startReminders,
   startCapture,

@@ -1,5 +1,5 @@
 import type { OperationName } from '@holdall/domain';
-import { createTaskQueue } from '@holdall/storage';
+import { createCoalescedTask, createTaskQueue } from '@holdall/storage';
 import { enterForeground, reportFailure } from '../app/actions';
 import type { FeatureContext, RootState } from '../store/types';
 import { selectIsVaultCurrent } from './systemSlice';
@@ -17,12 +17,9 @@ export function startOutputSync(
   { dispatch, getState, startListening }: FeatureContext,
   { operation, inputSelectors, updateOutput }: OutputSyncOptions,
 ): void {
-  const enqueueTask = createTaskQueue();
   const selectors = [selectIsVaultCurrent, ...inputSelectors];
-  let isUpdateQueued = false;
 
-  async function runQueuedUpdate(): Promise<void> {
-    isUpdateQueued = false;
+  async function runUpdate(): Promise<void> {
     if (selectIsVaultCurrent(getState())) {
       await updateOutput().catch((error) => dispatch(reportFailure(operation, error)));
     }
@@ -32,11 +29,6 @@ export function startOutputSync(
     predicate: (action, state, previousState) =>
       enterForeground.match(action) ||
       selectors.some((selectInput) => selectInput(state) !== selectInput(previousState)),
-    effect: async () => {
-      if (!isUpdateQueued) {
-        isUpdateQueued = true;
-        await enqueueTask(runQueuedUpdate);
-      }
-    },
+    effect: createCoalescedTask(createTaskQueue(), runUpdate),
   });
 }

@@ -6,8 +6,8 @@ import {
 } from '@holdall/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectLocale } from '../app/appSlice';
-import { selectActiveCards } from '../cards/cardSelectors';
-import { cardsSlice, patchCards } from '../cards/cardsSlice';
+import { selectActiveCards, selectAllCards } from '../cards/cardSelectors';
+import { patchCards } from '../cards/cardsSlice';
 import { selectPlan } from '../plus/entitlementSlice';
 import { selectIsAppLockEnabled } from '../privacy/appLockSlice';
 import { selectSettings } from '../settings/settings';
@@ -49,7 +49,7 @@ function setIsIndexed(cardIds: string[], isIndexed: boolean): AppThunk {
 /** Sets `isIndexed` on `indexedCards`, and clears it on every other card and tombstone. */
 function recordMembership(indexedCards: readonly CardSummary[]): AppThunk {
   return async (dispatch, getState) => {
-    const recordedCards = cardsSlice.selectSlice(getState()).filter((card) => card.isIndexed);
+    const recordedCards = selectAllCards(getState()).filter((card) => card.isIndexed);
     const { removedCards, addedCards } = diffCards(recordedCards, indexedCards);
     await dispatch(setIsIndexed(listIdsExcept(removedCards, addedCards), false));
     await dispatch(setIsIndexed(listIdsExcept(addedCards, removedCards), true));

@@ -16,7 +16,7 @@ export interface ZipPicker {
 }
 
 /** `other` is any connection but unmetered Wi-Fi, or one whose state is not known yet. */
-export type ConnectionType = 'wifi' | 'other' | 'offline';
+type ConnectionType = 'wifi' | 'other' | 'offline';
 
 export interface Connectivity {
   getConnectionType(): Promise<ConnectionType>;

@@ -23,7 +23,7 @@ export interface ImageResizer {
   resizeImage(sourcePath: string, targetPath: string, maxDimension: number): Promise<void>;
 }
 
-export interface PdfPage {
+interface PdfPage {
   path: string;
   pageIndex: number;
 }

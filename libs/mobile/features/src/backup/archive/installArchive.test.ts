@@ -9,6 +9,7 @@ import {
 } from '../../../../../../test/backup/backupDevice';
 import { buildScan, COMPLETE_VAULT, KAYAK } from '../../../../../../test/backup/completeVault';
 import { buildCard } from '../../../../../../test/builders';
+import { interceptMethods, rollBackOpenTransaction } from '../../../../../../test/injectFailures';
 import { relaunchStore, type TestStore } from '../../../../../../test/testDevice';
 
 const LOCAL_CARD = buildCard({ title: 'Local' });
@@ -66,13 +67,7 @@ async function runWithFailures(operation, shouldFail: (stepIndex: number) => boo
   }
 
   for (const [serviceName, methodNames] of Object.entries(STEP_METHODS)) {
-    for (const methodName of methodNames) {
-      const method = fakes[serviceName][methodName];
-      jest.spyOn(fakes[serviceName], methodName).mockImplementation(async (...parameters) => {
-        beginStep();
-        return method(...parameters);
-      });
-    }
+    interceptMethods(fakes[serviceName], methodNames, beginStep);
   }
   const { setString } = fakes.keyValueStore;
   jest.spyOn(fakes.keyValueStore, 'setString').mockImplementation((key, value) => {
@@ -82,9 +77,7 @@ async function runWithFailures(operation, shouldFail: (stepIndex: number) => boo
 
   const { ok } = await operation(app);
   jest.restoreAllMocks();
-  // SQLite rolls back the open transaction of a killed process. SAVEPOINT ensures that one is open.
-  await fakes.database.executeSql('SAVEPOINT before_exit');
-  await fakes.database.executeSql('ROLLBACK');
+  await rollBackOpenTransaction(app);
   return { ok, stepCount, vault: await describeVault(await relaunchStore(app)) };
 }
 

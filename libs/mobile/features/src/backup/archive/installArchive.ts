@@ -14,6 +14,7 @@ import { setVaultStatus } from '../../app/appSlice';
 import { loadVault } from '../../app/launch';
 import { resolveLocalPath } from '../../capture/absolutePaths';
 import { deleteScheduledFiles } from '../../capture/deleteFiles';
+import { writeAttachmentRows } from '../../capture/saveAttachments';
 import { enqueueCardWrite } from '../../cards/cardWriteQueue';
 import { updateSettings } from '../../settings/settings';
 import type { AppThunk, Dependencies } from '../../store/types';
@@ -78,13 +79,7 @@ async function replaceRows(
   for (const reminder of records.reminders) {
     await reminderRepository.upsertReminder(reminder);
   }
-  for (const attachment of attachments) {
-    await attachmentRepository.upsertAttachment(attachment);
-    if (attachment.recognizedText === undefined) {
-      await attachmentRepository.scheduleRecognition(attachment.id);
-    }
-  }
-  await attachmentRepository.clearFileDeletions(attachments);
+  await writeAttachmentRows(repositories, { attachments, removedAttachments: [] });
   await packRepository.setPackChoices(records);
 }
 

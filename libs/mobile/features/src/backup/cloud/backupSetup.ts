@@ -9,7 +9,7 @@ import { downloadBackup, type DownloadOptions } from './downloadBackup';
 import { cancelBackup } from './runBackup';
 import { callWithSignIn, signOut } from './session';
 
-export type RevealKeyResult =
+type RevealKeyResult =
   { status: 'revealed'; recoveryKey: string } | { status: 'missing' | 'denied' };
 
 /** Nothing stores or uses the key until completeBackupSetup receives it. */

@@ -261,17 +261,26 @@ it.each([
 });
 
 describe('Delete all data', () => {
-  it('signs out and turns backup off, also during an upload', async () => {
-    app.fakes.outcomes.setOutcome('backupServer', 'slow');
-    await startBackup();
+  describe('during an upload', () => {
+    beforeEach(async () => {
+      app.fakes.outcomes.setOutcome('backupServer', 'slow');
+      await startBackup();
+      await app.store.dispatch(deleteAllData());
+      await flushPromises();
+    });
 
-    await app.store.dispatch(deleteAllData());
-    await flushPromises();
+    it('turns backup off', () => {
+      expect(app.store.getState().backup).toEqual({ setup: { isSetUp: false, isAutomatic: true } });
+    });
 
-    expect(app.store.getState().backup).toEqual({ setup: { isSetUp: false, isAutomatic: true } });
-    expect(await app.fakes.keychain.getSecret('sessionToken')).toBeUndefined();
-    expect(app.fakes.backupHttpClient.storage.ownersByToken.size).toBe(0);
-    expect(await listBackupRecords(app)).toEqual([]);
+    it('signs out', async () => {
+      expect(await app.fakes.keychain.getSecret('sessionToken')).toBeUndefined();
+      expect(app.fakes.backupHttpClient.storage.ownersByToken.size).toBe(0);
+    });
+
+    it('leaves no backup record', async () => {
+      expect(await listBackupRecords(app)).toEqual([]);
+    });
   });
 
   it('keeps the cloud backup and its key', async () => {

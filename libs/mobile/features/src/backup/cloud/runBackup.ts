@@ -12,8 +12,7 @@ import { setBackupStatus, type BackupQuestion } from './backupSlice';
 import { runWithoutScreenTimeout } from './screenTimeout';
 import { uploadVault, type UploadOptions, type UploadOutcome } from './uploadVault';
 
-export type BackupOutcome =
-  'backedUp' | 'failed' | 'plusRequired' | 'setupRequired' | BackupQuestion;
+type BackupOutcome = 'backedUp' | 'failed' | 'plusRequired' | 'setupRequired' | BackupQuestion;
 
 interface RunningBackup {
   controller: AbortController;

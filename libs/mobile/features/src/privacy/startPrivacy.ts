@@ -1,13 +1,7 @@
 import { selectSettings } from '../settings/settings';
 import type { FeatureContext } from '../store/types';
-import { appLockSlice } from './appLockSlice';
 import { startAutoLock } from './autoLock';
-import { diagnosticsSlice, startDiagnostics } from './diagnostics';
-
-export const privacyReducers = {
-  appLock: appLockSlice.reducer,
-  diagnostics: diagnosticsSlice.reducer,
-};
+import { startDiagnostics } from './diagnostics';
 
 function startAppearanceSync({ getState, dependencies, startListening }: FeatureContext): void {
   startListening({

@@ -3,9 +3,7 @@ import type { FeatureContext } from '../store/types';
 import { applyRestoredSettings } from './archive/installArchive';
 import { backUpAtLaunch } from './cloud/backUpAtLaunch';
 import { turnOffBackup } from './cloud/backupSetup';
-import { backupSlice, loadBackupSetup } from './cloud/backupSlice';
-
-export const backupReducers = { backup: backupSlice.reducer };
+import { loadBackupSetup } from './cloud/backupSlice';
 
 export function startBackup({ dispatch, startListening }: FeatureContext): void {
   dispatch(loadBackupSetup());

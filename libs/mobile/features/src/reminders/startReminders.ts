@@ -1,17 +1,9 @@
 import { createTaskQueue } from '@holdall/storage';
 import { reportFailure } from '../app/actions';
 import type { FeatureContext } from '../store/types';
-import { hibernationSlice, startHibernationStatus } from './hibernation';
+import { startHibernationStatus } from './hibernation';
 import { handleNotificationEvent } from './notificationEvents';
-import { notificationsSlice } from './notificationsSlice';
 import { startReconciler } from './reconciler';
-import { remindersSlice } from './remindersSlice';
-
-export const reminderReducers = {
-  hibernation: hibernationSlice.reducer,
-  notifications: notificationsSlice.reducer,
-  reminders: remindersSlice.reducer,
-};
 
 export function startReminders(context: FeatureContext): void {
   const { dispatch, dependencies } = context;

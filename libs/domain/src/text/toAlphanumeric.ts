@@ -1,17 +1,15 @@
-import { foldText } from '../text/foldText';
-import { normalizeDigits } from '../text/normalizeDigits';
+import { foldText, isAsciiText } from './foldText';
+import { normalizeDigits } from './normalizeDigits';
 
-/** "QP 771-0452" */
-const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
 /** " -" in "qp -77". */
 const NON_ALPHANUMERIC_ASCII = /[^a-z0-9]+/g;
 /** Spaces, punctuation, symbols and invisible characters in any script: "、", U+200B. */
 const NON_ALPHANUMERIC = /[^\p{L}\p{N}]+/gu;
 
 /** Keeps the letters and digits, without case or accents: "QP 771-0452" becomes "qp7710452". */
-export function toLiteral(text: string): string {
+export function toAlphanumeric(text: string): string {
   // Unicode normalisation is the main cost of redacting a whole vault.
-  if (PRINTABLE_ASCII_TEXT.test(text)) {
+  if (isAsciiText(text)) {
     return text.toLowerCase().replace(NON_ALPHANUMERIC_ASCII, '');
   }
   return foldText(normalizeDigits(text)).replace(NON_ALPHANUMERIC, '');

@@ -2,10 +2,8 @@ import { readPersistedValue } from '@holdall/storage';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { completeLaunch, enterForeground, reportFailure } from '../app/actions';
 import type { FeatureContext } from '../store/types';
-import { entitlementSlice, PERSISTED_ENTITLEMENT, setEntitlement } from './entitlementSlice';
+import { PERSISTED_ENTITLEMENT, setEntitlement } from './entitlementSlice';
 import { refreshEntitlement } from './purchases';
-
-export const plusReducers = { entitlement: entitlementSlice.reducer };
 
 export function startPlus({ dispatch, dependencies, startListening }: FeatureContext): void {
   function requestRefresh(): void {

@@ -3,9 +3,7 @@ import { completeLaunch, enterForeground } from '../app/actions';
 import type { FeatureContext } from '../store/types';
 import { recognizePendingAttachments } from './backgroundRecognition';
 import { deleteScheduledFiles } from './deleteFiles';
-import { refreshSpeechAvailability, speechSlice } from './speech';
-
-export const captureReducers = { speech: speechSlice.reducer };
+import { refreshSpeechAvailability } from './speech';
 
 export function startCapture({ dispatch, startListening }: FeatureContext): void {
   startListening({
