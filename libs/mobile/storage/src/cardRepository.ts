@@ -1,5 +1,5 @@
 import { cardSchema, type Card, type CardSummary } from '@holdall/domain';
-import type { SqlDatabase } from '@holdall/services';
+import type { SqlDatabase, SqlValue } from '@holdall/services';
 import {
   CARD_COLUMNS,
   decodeCardRow,
@@ -34,15 +34,7 @@ export interface CardRepository {
 }
 
 /** FTS5 writes a segment per statement, while tokenizing a batch blocks the JavaScript thread. */
-const INDEX_BATCH_SIZE = 100;
-
-// INSERT OR REPLACE would delete the row first, and cascade to its reminders and attachments.
-const UPSERT_CARD = `
-  INSERT INTO cards (id, title, category_id, template_id, pack_item_id, is_indexed,
-    created_at, updated_at, deleted_at, fields_json)
-  VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10)
-  ON CONFLICT (id) DO UPDATE SET title = ?2, category_id = ?3, template_id = ?4, pack_item_id = ?5,
-    is_indexed = ?6, created_at = ?7, updated_at = ?8, deleted_at = ?9, fields_json = ?10`;
+const WRITE_BATCH_SIZE = 500;
 
 // Every result cell is a separate call between SQLite and JavaScript, so launch reads one cell.
 const SELECT_SUMMARIES = `
@@ -50,8 +42,13 @@ const SELECT_SUMMARIES = `
 
 const SELECT_CARDS = `SELECT ${CARD_COLUMNS} FROM cards JOIN card_texts ON card_id = id`;
 
-async function writeCardRows(database: SqlDatabase, card: Card): Promise<void> {
-  await database.executeSql(UPSERT_CARD, [
+/** Returns "(?, ?), (?, ?)" for two rows of two values. */
+function buildPlaceholders(rows: SqlValue[][]): string {
+  return rows.map((row) => `(${row.map(() => '?').join(', ')})`).join(', ');
+}
+
+async function writeSummaryRows(database: SqlDatabase, cards: Card[]): Promise<void> {
+  const rows = cards.map((card) => [
     card.id,
     card.title,
     card.categoryId,
@@ -63,18 +60,39 @@ async function writeCardRows(database: SqlDatabase, card: Card): Promise<void> {
     card.deletedAt ?? null,
     encodeFields(card.fields),
   ]);
+  // INSERT OR REPLACE would delete a row first, and cascade to its reminders and attachments.
   await database.executeSql(
-    'INSERT OR REPLACE INTO card_texts (card_id, notes, scanned_text) VALUES (?, ?, ?)',
-    [card.id, card.notes, card.scannedText],
+    `INSERT INTO cards (id, title, category_id, template_id, pack_item_id, is_indexed,
+       created_at, updated_at, deleted_at, fields_json)
+     VALUES ${buildPlaceholders(rows)}
+     ON CONFLICT (id) DO UPDATE SET
+       title = excluded.title,
+       category_id = excluded.category_id,
+       template_id = excluded.template_id,
+       pack_item_id = excluded.pack_item_id,
+       is_indexed = excluded.is_indexed,
+       created_at = excluded.created_at,
+       updated_at = excluded.updated_at,
+       deleted_at = excluded.deleted_at,
+       fields_json = excluded.fields_json`,
+    rows.flat(),
+  );
+}
+
+async function writeTextRows(database: SqlDatabase, cards: Card[]): Promise<void> {
+  const rows = cards.map((card) => [card.id, card.notes, card.scannedText]);
+  await database.executeSql(
+    `INSERT OR REPLACE INTO card_texts (card_id, notes, scanned_text)
+     VALUES ${buildPlaceholders(rows)}`,
+    rows.flat(),
   );
 }
 
 async function upsertCards(database: SqlDatabase, cards: readonly Card[]): Promise<void> {
-  for (let start = 0; start < cards.length; start += INDEX_BATCH_SIZE) {
-    const batch = cards.slice(start, start + INDEX_BATCH_SIZE);
-    for (const card of batch) {
-      await writeCardRows(database, card);
-    }
+  for (let start = 0; start < cards.length; start += WRITE_BATCH_SIZE) {
+    const batch = cards.slice(start, start + WRITE_BATCH_SIZE);
+    await writeSummaryRows(database, batch);
+    await writeTextRows(database, batch);
     await indexCards(database, batch);
   }
 }

@@ -143,12 +143,12 @@ describe('the index', () => {
 
   it('has every card of a write that spans several batches', async () => {
     const { store } = await launchStore({
-      seedRows: ({ cardRepository }) => cardRepository.upsertCards(buildCards(201)),
+      seedRows: ({ cardRepository }) => cardRepository.upsertCards(buildCards(1_001)),
     });
 
-    const { cards } = await store.dispatch(searchCards({ query: 'card', pageCount: 5 }));
+    const { cards } = await store.dispatch(searchCards({ query: 'card', pageCount: 21 }));
 
-    expect(cards).toHaveLength(201);
+    expect(cards).toHaveLength(1_001);
   });
 
   it('omits a tombstone', async () => {
