@@ -1,4 +1,11 @@
-import { AppText, IconAction, MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@holdall/ui';
+import {
+  AppText,
+  IconAction,
+  MAX_BAR_FONT_SCALE,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  useDoubleTapGuard,
+} from '@holdall/ui';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,8 +20,10 @@ interface CloseHeaderProps {
 /** The header of a DarkScreen. */
 export function CloseHeader({ title, trailing }: CloseHeaderProps): ReactElement {
   const closeScreen = useCloseScreen();
+  // Close appears where a review's Retake or Back button was.
+  const guardProps = useDoubleTapGuard('header');
   return (
-    <View style={styles.header}>
+    <View {...guardProps} style={styles.header}>
       <IconAction icon={X} label="Close" color="text" iconSize={24} onPress={closeScreen} />
       <AppText
         role="heading"

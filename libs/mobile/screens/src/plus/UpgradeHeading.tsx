@@ -1,4 +1,4 @@
-import { AppText, MAX_BAR_FONT_SCALE, SPACING, type IconComponent } from '@holdall/ui';
+import { AppText, SPACING, type IconComponent } from '@holdall/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HeroPanel } from './HeroPanel';
@@ -22,7 +22,6 @@ export function UpgradeHeading({ title, message, icon }: UpgradeHeadingProps): R
         role="heading"
         variant="largeTitle"
         color="panelText"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={hasIcon && styles.title}
       >
         {title}

@@ -7,10 +7,11 @@ import {
   ScreenHeader,
   ScreenLayout,
   SPACING,
+  useDoubleTapGuard,
 } from '@holdall/ui';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { AttachmentGrid } from '../AttachmentGrid';
 
@@ -30,6 +31,8 @@ export function BatchReview({
 }: BatchReviewProps): ReactElement {
   // The grid scrolls this view while a photo is dragged near its edge.
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  // The footer appears where the camera's Review button was.
+  const guardProps = useDoubleTapGuard('review');
   return (
     <ScreenLayout>
       <ScreenHeader
@@ -43,7 +46,9 @@ export function BatchReview({
         </AppText>
         <AttachmentGrid attachments={photos} scrollableRef={scrollableRef} onChange={onChange} />
       </Animated.ScrollView>
-      <ScreenFooter>{children}</ScreenFooter>
+      <View {...guardProps}>
+        <ScreenFooter>{children}</ScreenFooter>
+      </View>
     </ScreenLayout>
   );
 }
