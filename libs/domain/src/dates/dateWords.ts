@@ -1,3 +1,5 @@
+import { foldText } from '../text/foldText';
+
 // Words are in foldText form, in English, German, French, Spanish, Italian and Dutch.
 
 const MONTH_NAMES = [
@@ -32,9 +34,11 @@ export const MONTH_NUMBER_BY_NAME: ReadonlyMap<string, number> = new Map(
 
 export const WEEKDAY_WORDS: ReadonlySet<string> = new Set(WEEKDAY_NAMES.join(' ').split(' '));
 
-/** Ordinal suffixes, articles, prepositions and CJK unit characters: "the 3rd of", "1er", "3 de". */
+/** Ordinal suffixes, articles, prepositions and unit markers: "the 3rd of", "3 de", "3월", "2030 г.". */
 export const DATE_STOP_WORDS: ReadonlySet<string> = new Set(
-  'st nd rd th the of on er le am den der de del el o il e ste op 年 月 日'.split(' '),
+  'st nd rd th the of on er le am den der de del el o il e ste op 年 月 日 년 월 일 г r'
+    .split(' ')
+    .map(foldText),
 );
 
 /** English ordinals as dictation writes them; the day is the index plus one. */

@@ -3,7 +3,7 @@ import type { ParseResult } from '../parseResult';
 import { foldText } from '../text/foldText';
 import { normalizeDigits } from '../text/normalizeDigits';
 import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from './calendarDate';
-import { getDateOrder, type DateOrder } from './dateOrder';
+import { getDateOrder, isDayBeforeMonth } from './dateOrder';
 import { DATE_STOP_WORDS, MONTH_NUMBER_BY_NAME, ORDINAL_WORDS, WEEKDAY_WORDS } from './dateWords';
 
 /** Digit strings. A missing `day` means the last day of the month. */
@@ -83,7 +83,7 @@ function assignNamedMonthComponents(numbers: string[], month: string): DateCompo
     : { year: second, month, day: first };
 }
 
-function assignNumericComponents(numbers: string[], order: DateOrder): DateComponents | DateError {
+function assignNumericComponents(numbers: string[], locale: string): DateComponents | DateError {
   const [first, second, third] = numbers;
   if (first === undefined || second === undefined || numbers.length > 3) {
     return 'unreadable';
@@ -94,11 +94,11 @@ function assignNumericComponents(numbers: string[], order: DateOrder): DateCompo
     }
     return second.length === 4 ? { year: second, month: first } : 'missingYear';
   }
-  if (first.length === 4 || (order === 'yearFirst' && third.length !== 4)) {
+  if (first.length === 4 || (getDateOrder(locale) === 'yearFirst' && third.length !== 4)) {
     return { year: first, month: second, day: third };
   }
   // A component above 12 cannot be the month, so the locale decides only the ambiguous case.
-  const isMonthFirst = Number(second) > 12 || (Number(first) <= 12 && order !== 'dayFirst');
+  const isMonthFirst = Number(second) > 12 || (Number(first) <= 12 && !isDayBeforeMonth(locale));
   return isMonthFirst
     ? { year: third, month: first, day: second }
     : { year: third, month: second, day: first };
@@ -141,7 +141,7 @@ export function parseLocalizedDate(text: string, locale: string): ParseResult {
   }
   const components =
     tokens.namedMonth === undefined
-      ? assignNumericComponents(tokens.numbers, getDateOrder(locale))
+      ? assignNumericComponents(tokens.numbers, locale)
       : assignNamedMonthComponents(tokens.numbers, String(tokens.namedMonth));
   return typeof components === 'string' ? buildFailure(components) : validateComponents(components);
 }
