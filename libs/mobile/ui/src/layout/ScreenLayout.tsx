@@ -1,12 +1,13 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/appTheme';
-import { MAX_CONTENT_WIDTH } from '../theme/dimensions';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/dimensions';
 
 const COLLAPSE_SCROLL_OFFSET = 32;
 
 export const IsScrolledContext = createContext(false);
+const BottomInsetContext = createContext(0);
 const SetIsScrolledContext = createContext<((isScrolled: boolean) => void) | undefined>(undefined);
 
 interface ScreenLayoutProps {
@@ -31,7 +32,9 @@ export function ScreenLayout({ children, hasTabBar = false }: ScreenLayoutProps)
     <View style={[styles.page, insetStyle]}>
       <View style={styles.column}>
         <SetIsScrolledContext value={setIsScrolled}>
-          <IsScrolledContext value={isScrolled}>{children}</IsScrolledContext>
+          <IsScrolledContext value={isScrolled}>
+            <BottomInsetContext value={insetStyle.paddingBottom}>{children}</BottomInsetContext>
+          </IsScrolledContext>
         </SetIsScrolledContext>
       </View>
     </View>
@@ -51,6 +54,15 @@ export function useScreenScrollProps(): Pick<
       setIsScrolled?.(event.nativeEvent.contentOffset.y > COLLAPSE_SCROLL_OFFSET),
     scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
+  };
+}
+
+/** Returns the styles that let a body scroll under the home bar, and end above it. */
+export function useScreenBodyStyles(): { frame: ViewStyle; content: ViewStyle } {
+  const bottomInset = use(BottomInsetContext);
+  return {
+    frame: { marginBottom: -bottomInset },
+    content: { paddingBottom: bottomInset + SPACING.xl },
   };
 }
 

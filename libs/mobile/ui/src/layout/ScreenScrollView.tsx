@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { GUTTER, SPACING } from '../theme/dimensions';
-import { useScreenScrollProps } from './ScreenLayout';
+import { useScreenBodyStyles, useScreenScrollProps } from './ScreenLayout';
 
 /** The space between the caret and the keyboard: a field's message and a ScreenFooter fit in it. */
 const KEYBOARD_CLEARANCE = 120;
@@ -14,25 +14,28 @@ interface ScreenScrollViewProps {
 
 /** A screen's body. It scrolls the focused input clear of the keyboard. */
 export function ScreenScrollView({ children, contentStyle }: ScreenScrollViewProps): ReactElement {
+  const bodyStyles = useScreenBodyStyles();
   return (
-    <KeyboardAwareScrollView
-      {...useScreenScrollProps()}
-      tabIndex={0}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardDismissMode="interactive"
-      contentContainerStyle={[styles.content, contentStyle]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={[styles.frame, bodyStyles.frame]}>
+      <KeyboardAwareScrollView
+        {...useScreenScrollProps()}
+        tabIndex={0}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardDismissMode="interactive"
+        contentContainerStyle={[styles.content, bodyStyles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1, flexShrink: 1 },
   content: {
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xl,
   },
 });

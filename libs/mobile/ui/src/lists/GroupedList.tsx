@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useScreenScrollProps } from '../layout/ScreenLayout';
+import { useScreenBodyStyles, useScreenScrollProps } from '../layout/ScreenLayout';
 import type { ColorName } from '../theme/colors';
-import { GUTTER, SPACING } from '../theme/dimensions';
+import { GUTTER } from '../theme/dimensions';
 import { ListGroup } from './ListGroup';
 import { SectionHeading } from './SectionHeading';
 
@@ -54,6 +54,7 @@ export function GroupedList<Item>({
   scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
   const rows = useMemo(() => sections.flatMap(listSectionRows), [sections]);
+  const bodyStyles = useScreenBodyStyles();
   const listRef = useRef<FlashListRef<Row<Item>>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -84,13 +85,14 @@ export function GroupedList<Item>({
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      contentContainerStyle={styles.content}
+      style={bodyStyles.frame}
+      contentContainerStyle={[styles.content, bodyStyles.content]}
       onEndReached={onEndReached}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xl },
+  content: { paddingHorizontal: GUTTER },
   heading: { paddingTop: 20 },
 });
