@@ -21,7 +21,7 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../common/services';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useUpgradeRequest } from '../plus/useUpgradeRequest';
+import { useRetryAfterUpgrade } from '../plus/useRetryAfterUpgrade';
 import { useDraftAutosave } from './useDraftAutosave';
 
 interface EditorSession {
@@ -40,7 +40,7 @@ export function useEditorSession(form: UseFormReturn<CardDraft>, cardId: string)
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const route = useRoute();
-  const requestUpgrade = useUpgradeRequest();
+  const retryAfterUpgrade = useRetryAfterUpgrade();
   const { haptics } = useServices();
   const { flushDraft, stopAutosave, resumeAutosave } = useDraftAutosave(form);
   const hasStoredDraft = useAppSelector((state) => selectDraftById(state, cardId) !== undefined);
@@ -81,18 +81,13 @@ export function useEditorSession(form: UseFormReturn<CardDraft>, cardId: string)
     }
   }
 
-  async function saveWithinLimit(validatedDraft: CardDraft): Promise<SaveCardResult> {
-    const result = await saveWithoutAutosave(validatedDraft);
-    const isUpgraded = result === 'cardLimitReached' && (await requestUpgrade('cards'));
-    return isUpgraded ? saveWithoutAutosave(validatedDraft) : result;
-  }
-
   async function saveAndExit(validatedDraft: CardDraft): Promise<void> {
     Keyboard.dismiss();
     setSaveFailure(undefined);
     // The draft outlives a failed or blocked save; a successful one deletes it.
     flushDraft();
-    if ((await saveWithinLimit(validatedDraft)) === 'saved') {
+    const result = await retryAfterUpgrade(() => saveWithoutAutosave(validatedDraft));
+    if (result === 'saved') {
       haptics.playEffect('success');
       const { key: stackKey, routes } = navigation.getState();
       const isOpenedFromTab = routes[1]?.key === route.key;

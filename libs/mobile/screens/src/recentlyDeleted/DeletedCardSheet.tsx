@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { useUpgradeRequest } from '../plus/useUpgradeRequest';
+import { useRetryAfterUpgrade } from '../plus/useRetryAfterUpgrade';
 
 interface DeletedCardSheetProps {
   card: CardSummary;
@@ -15,17 +15,13 @@ interface DeletedCardSheetProps {
 export function DeletedCardSheet({ card, onClose }: DeletedCardSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
-  const requestUpgrade = useUpgradeRequest();
+  const retryAfterUpgrade = useRetryAfterUpgrade();
   const [isConfirmingPurge, setIsConfirmingPurge] = useState(false);
 
   const [restoreCard] = useAsyncAction(
     { operation: 'restoreCard', failureMessage: 'Couldn’t restore this card.' },
     async () => {
-      let result = await dispatch(restoreDeletedCard(card.id));
-      const limitName = result === 'cardLimitReached' ? 'cards' : 'reminders';
-      if (result !== 'restored' && (await requestUpgrade(limitName))) {
-        result = await dispatch(restoreDeletedCard(card.id));
-      }
+      const result = await retryAfterUpgrade(() => dispatch(restoreDeletedCard(card.id)));
       onClose();
       if (result === 'restored') {
         showSnackbar({ message: 'Card restored to your vault' });

@@ -10,7 +10,7 @@ import {
 import { useShowSnackbar } from '@holdall/ui';
 import { useServices } from '../common/services';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { useUpgradeRequest } from '../plus/useUpgradeRequest';
+import { useRetryAfterUpgrade } from '../plus/useRetryAfterUpgrade';
 
 /**
  * Returns a function that adds a reminder to a saved card. It opens Upgrade at the limit, says when
@@ -19,16 +19,13 @@ import { useUpgradeRequest } from '../plus/useUpgradeRequest';
 export function useAddKeyDateReminder(): (request: KeyDateReminderRequest) => Promise<void> {
   const { dispatch, getState } = useAppStore();
   const { haptics } = useServices();
-  const requestUpgrade = useUpgradeRequest();
+  const retryAfterUpgrade = useRetryAfterUpgrade();
   const showSnackbar = useShowSnackbar();
 
   const [addReminder] = useAsyncAction(
     { operation: 'saveReminder', failureMessage: 'Couldn’t set the reminder.' },
     async (request: KeyDateReminderRequest) => {
-      const result = await dispatch(addKeyDateReminder(request));
-      if (result === 'reminderLimitReached' && (await requestUpgrade('reminders'))) {
-        await dispatch(addKeyDateReminder(request));
-      }
+      await retryAfterUpgrade(() => dispatch(addKeyDateReminder(request)));
       const reminder = selectFieldReminders(getState(), request.cardId, request.fieldKey).find(
         ({ leadDays }) => leadDays === request.leadDays,
       );

@@ -2,15 +2,14 @@ import {
   ActionButton,
   AlertBanner,
   HeaderAction,
-  ScreenFooter,
   ScreenHeader,
   ScreenLayout,
-  ScreenScrollView,
   SPACING,
 } from '@holdall/ui';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { BodyWithActions } from '../../common/BodyWithActions';
 import { DiscardSheet } from '../../common/DiscardSheet';
 import { useServices } from '../../common/services';
 import { useAsyncAction } from '../../common/useAsyncAction';
@@ -71,13 +70,19 @@ export function FormScreen({
         title={title}
         leading={<HeaderAction label="Cancel" onPress={closeScreen} />}
       />
-      <ScreenScrollView contentStyle={styles.content}>{children}</ScreenScrollView>
-      <ScreenFooter>
-        {saveFailure !== undefined && (
-          <AlertBanner tone="danger" title="Not saved" message={saveFailure} />
-        )}
-        <ActionButton label={submitLabel} isBusy={isSaving || isSaved} onPress={submitForm} />
-      </ScreenFooter>
+      <BodyWithActions
+        contentStyle={styles.content}
+        actions={
+          <>
+            {saveFailure !== undefined && (
+              <AlertBanner tone="danger" title="Not saved" message={saveFailure} />
+            )}
+            <ActionButton label={submitLabel} isBusy={isSaving || isSaved} onPress={submitForm} />
+          </>
+        }
+      >
+        {children}
+      </BodyWithActions>
       {blockedAction && (
         <DiscardSheet
           onConfirm={() => navigation.dispatch(blockedAction)}
