@@ -18,6 +18,7 @@ import {
   StatusBadge,
   TOUCH_TARGET_SIZE,
   TouchTarget,
+  useIsLargeText,
 } from '@holdall/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
@@ -33,15 +34,20 @@ export function ReminderLine({
 }): ReactElement {
   const styles = useStyles();
   const dateContext = useAppSelector(selectDateContext);
+  const isLargeText = useIsLargeText();
   const isOverdue = isOverdueReminder(reminder, useAppSelector(selectNow));
   return (
     <TouchTarget
       accessibilityHint="Opens the reminder’s options"
-      style={styles.line}
+      style={[styles.line, isLargeText && styles.wrappingLine]}
       onPress={onPress}
     >
       <AppIcon icon={Bell} size={16} color="secondaryText" />
-      <AppText variant="caption" color="secondaryText" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        style={[styles.text, isLargeText && styles.wideText]}
+      >
         {`Reminder ${describeReminder(reminder, dateContext)}`}
       </AppText>
       {(isOverdue || reminder.isLate) && (
@@ -93,5 +99,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
+  wrappingLine: { flexWrap: 'wrap', paddingBottom: SPACING.md },
   text: { flex: 1 },
+  // It fills the line, so the badge wraps below it.
+  wideText: { minWidth: '80%' },
 }));

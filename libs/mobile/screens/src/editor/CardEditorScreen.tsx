@@ -2,7 +2,6 @@ import { buildCardFormSchema, type CardDraft } from '@holdall/domain';
 import { selectLocale, useAppSelector } from '@holdall/features';
 import {
   AlertBanner,
-  GUTTER,
   HeaderAction,
   ScreenHeader,
   ScreenLayout,
@@ -13,7 +12,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DiscardSheet } from '../common/DiscardSheet';
 import { useCloseScreen } from '../navigation/BackAction';
 import { AttachmentsInput } from './AttachmentsInput';
@@ -24,6 +23,7 @@ import { ImportNoticeSheet } from './ImportNoticeSheet';
 import { ReportFocusContext } from './inputTarget';
 import { InputToolbar } from './InputToolbar';
 import { NotesInput } from './NotesInput';
+import { SaveFailureBanner } from './SaveFailureBanner';
 import { TitleInput } from './TitleInput';
 import { useEditorSession } from './useEditorSession';
 import { useInputMethods } from './useInputMethods';
@@ -59,11 +59,7 @@ function CardEditor({ draft, focusFieldKey, input }: CardEditorParams): ReactEle
             />
           }
         />
-        {session.saveFailure !== undefined && (
-          <View style={styles.banner}>
-            <AlertBanner tone="danger" title="Not saved" message={session.saveFailure} />
-          </View>
-        )}
+        {session.saveFailure !== undefined && <SaveFailureBanner message={session.saveFailure} />}
         <ScreenScrollView contentStyle={styles.content}>
           {session.isResumed && (
             <AlertBanner message="These changes aren’t saved yet. Pick up where you left off." />
@@ -101,6 +97,5 @@ export function CardEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: GUTTER, paddingTop: SPACING.md },
   content: { gap: SPACING.lg, paddingTop: SPACING.lg },
 });

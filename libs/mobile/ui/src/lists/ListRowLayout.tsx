@@ -29,12 +29,18 @@ export function ListRowLayout({
   ...accessibilityProps
 }: ListRowLayoutProps): ReactElement {
   const styles = useStyles();
-  const mainStyle = [styles.main, useIsLargeText() && styles.largeTextMain];
+  const isLargeText = useIsLargeText();
+  const endPadding = isLargeText ? SPACING.sm : SPACING.lg;
+  const mainStyle = [styles.main, isLargeText && styles.largeTextMain];
   const content = (
     <>
       {leading}
       <View
-        style={[styles.body, isCompact && styles.compactBody, !action && styles.bodyWithoutAction]}
+        style={[
+          styles.body,
+          isCompact && styles.compactBody,
+          !action && { paddingRight: endPadding },
+        ]}
       >
         <View style={styles.content}>{children}</View>
         {trailing}
@@ -84,7 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
   },
   compactBody: { minHeight: 52 },
-  bodyWithoutAction: { paddingRight: SPACING.lg },
   content: { flex: 1 },
   action: {
     flexDirection: 'row',
