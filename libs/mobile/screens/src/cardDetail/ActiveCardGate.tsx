@@ -1,5 +1,5 @@
 import type { CardSummary } from '@holdall/domain';
-import { selectCardById, useAppSelector } from '@holdall/features';
+import { selectCardsById, useAppSelector } from '@holdall/features';
 import { Fragment, type ReactElement } from 'react';
 import { DeletedCardView } from './DeletedCardView';
 
@@ -11,7 +11,7 @@ interface ActiveCardGateProps {
 
 /** Renders a card's screen, or explains that the card was deleted. */
 export function ActiveCardGate({ cardId, children }: ActiveCardGateProps): ReactElement {
-  const card = useAppSelector((state) => selectCardById(state, cardId));
+  const card = useAppSelector((state) => selectCardsById(state).get(cardId));
   if (!card || card.deletedAt !== undefined) {
     return <DeletedCardView isRestorable={card !== undefined} />;
   }
