@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useDoubleTapGuard } from '../controls/useDoubleTapGuard';
 import { useTopSnackbarPosition } from '../feedback/SnackbarHost';
 
 const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>> | undefined>(undefined);
@@ -28,13 +29,20 @@ interface SheetHostProps {
  */
 export function SheetHost({ isFocused, children }: SheetHostProps): ReactElement {
   const [sheetCount, setSheetCount] = useState(0);
+  // The screen's controls appear under the finger when it opens, and when a sheet closes.
+  const guardProps = useDoubleTapGuard(sheetCount);
   return (
     <SetSheetCountContext value={setSheetCount}>
       <IsHostFocusedContext value={isFocused}>
         <Portal.Host>
           {/* A collapsable view exists natively only while it is hidden. Each change would then
               re-parent the screen's views, and a text input would lose its focus. */}
-          <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.screen}>
+          <View
+            {...guardProps}
+            collapsable={false}
+            aria-hidden={sheetCount > 0}
+            style={styles.screen}
+          >
             {children}
           </View>
         </Portal.Host>
