@@ -52,8 +52,8 @@ export const MAX_BAR_FONT_SCALE = 1.3;
 
 // Headings grow less than body text, as the platforms' own do, so that a word still fits a line.
 const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  largeTitle: 1.3,
-  headline: 1.4,
+  largeTitle: 1.15,
+  headline: 1.35,
   title: 1.75,
 };
 
