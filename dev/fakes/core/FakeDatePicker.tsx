@@ -2,7 +2,7 @@ import {
   addCalendarDays,
   addCalendarMonths,
   countDaysBetween,
-  formatCalendarDate,
+  formatLocalizedDate,
   toLocalInstant,
 } from '@holdall/domain';
 import type { DatePickerProps } from '@holdall/services';
@@ -57,7 +57,7 @@ export function FakeDatePicker({
         {days.map((day, index) => (
           <TouchTarget
             key={day}
-            aria-label={formatCalendarDate(day, 'en-GB', 'long')}
+            aria-label={formatLocalizedDate(day, 'en-GB', 'long')}
             isDisabled={day < minimumDate || day > maximumDate}
             style={[styles.cell, day === date && { backgroundColor: accentColor }]}
             onPress={() => onChange(day)}

@@ -8,7 +8,7 @@ import {
   OTHER_CATEGORY,
   type Category,
 } from '../cards/categories';
-import { toCalendarDate } from '../dates/calendarDate';
+import { getLocalDate } from '../dates/calendarDate';
 import { hasDuplicate } from '../hasDuplicate';
 import { packChoicesSchema, type PackChoices } from '../packs/packChoices';
 import { reminderSchema, type Reminder } from '../reminders/reminder';
@@ -55,7 +55,7 @@ const cardEntrySchema = cardSchema.omit({ deletedAt: true }).extend({
 const remindersSchema = z.array(reminderSchema);
 
 export function getExportFileName(now: Date): string {
-  return `holdall-export-${toCalendarDate(now)}.zip`;
+  return `holdall-export-${getLocalDate(now)}.zip`;
 }
 
 /** Keeps the cards that satisfy `predicate`, with their attachments and reminders. */

@@ -1,7 +1,7 @@
 import {
   countDaysBetween,
   MILLISECONDS_PER_DAY,
-  toCalendarDate,
+  getLocalDate,
   type CalendarDate,
 } from '../dates/calendarDate';
 import type { BackupRecord } from './backupRecord';
@@ -36,7 +36,7 @@ export function getLaunchBackupAction({
 }
 
 export function isRecentBackup(createdAt: string, today: CalendarDate): boolean {
-  const ageDays = countDaysBetween(toCalendarDate(new Date(createdAt)), today);
+  const ageDays = countDaysBetween(getLocalDate(new Date(createdAt)), today);
   return ageDays <= MAX_RECENT_BACKUP_AGE_DAYS;
 }
 

@@ -1,4 +1,4 @@
-import { formatCalendarDate, type DateStyle } from '../dates/formatDate';
+import { formatLocalizedDate, type DateStyle } from '../dates/formatDate';
 import { parseLocalizedDate } from '../dates/parseLocalizedDate';
 import { formatAmount, formatAmountInput } from '../money/formatAmount';
 import { parseLocalizedAmount } from '../money/parseLocalizedAmount';
@@ -74,7 +74,7 @@ export function formatFieldValue(
     return value;
   }
   if (type === 'date') {
-    return formatCalendarDate(value, locale, dateStyle);
+    return formatLocalizedDate(value, locale, dateStyle);
   }
   return type === 'money' ? formatAmount(value, currency, locale) : value;
 }

@@ -1,19 +1,14 @@
 import { setTimeZone } from '../../../../test/timeZone';
-import {
-  addCalendarMonths,
-  countDaysBetween,
-  toCalendarDate,
-  toLocalInstant,
-} from './calendarDate';
-import { formatCalendarDate, formatInstant } from './formatDate';
+import { addCalendarMonths, countDaysBetween, getLocalDate, toLocalInstant } from './calendarDate';
+import { formatLocalizedDate, formatInstant } from './formatDate';
 
 it('shows a date picked in Los Angeles unchanged in Auckland', () => {
   setTimeZone('America/Los_Angeles');
-  const date = toCalendarDate(new Date('2031-03-02T07:30:00Z'));
+  const date = getLocalDate(new Date('2031-03-02T07:30:00Z'));
 
   setTimeZone('Pacific/Auckland');
 
-  expect(formatCalendarDate(date, 'en-GB')).toBe('1 Mar 2031');
+  expect(formatLocalizedDate(date, 'en-GB')).toBe('1 Mar 2031');
 });
 
 it.each(['Pacific/Honolulu', 'Pacific/Kiritimati', 'America/Santiago'])(
@@ -21,7 +16,7 @@ it.each(['Pacific/Honolulu', 'Pacific/Kiritimati', 'America/Santiago'])(
   (timeZone) => {
     setTimeZone(timeZone);
 
-    expect(toCalendarDate(toLocalInstant('2027-09-05'))).toBe('2027-09-05');
+    expect(getLocalDate(toLocalInstant('2027-09-05'))).toBe('2027-09-05');
   },
 );
 

@@ -16,7 +16,7 @@ export const calendarDateSchema = z.iso
   .refine((date) => date >= MIN_CALENDAR_DATE && date <= MAX_CALENDAR_DATE);
 
 /** Returns the date of `instant` in the device's time zone. */
-export function toCalendarDate(instant: Date): CalendarDate {
+export function getLocalDate(instant: Date): CalendarDate {
   return formatISO(instant, { representation: 'date' });
 }
 
@@ -29,12 +29,12 @@ export function toLocalInstant(date: CalendarDate, hour = 12): Date {
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(toLocalInstant(date), dayCount));
+  return getLocalDate(addDays(toLocalInstant(date), dayCount));
 }
 
 /** Clamps to the end of a shorter month: 2027-01-31 plus 1 month is 2027-02-28. */
 export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return toCalendarDate(addMonths(toLocalInstant(date), monthCount));
+  return getLocalDate(addMonths(toLocalInstant(date), monthCount));
 }
 
 /** Negative when `endDate` precedes `startDate`. */

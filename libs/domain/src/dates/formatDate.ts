@@ -1,10 +1,5 @@
 import { format } from 'date-fns/format';
-import {
-  countDaysBetween,
-  toCalendarDate,
-  toLocalInstant,
-  type CalendarDate,
-} from './calendarDate';
+import { countDaysBetween, getLocalDate, toLocalInstant, type CalendarDate } from './calendarDate';
 import { getDateOrder } from './dateOrder';
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
@@ -25,7 +20,7 @@ const DATE_PATTERNS = {
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
-export function formatCalendarDate(
+export function formatLocalizedDate(
   date: CalendarDate,
   locale: string,
   style: DateStyle = 'medium',
@@ -40,7 +35,7 @@ export function formatCalendarDate(
 /** Omits the current year: "29 Jan", "2 Jun 2028". */
 export function formatCompactDate(date: CalendarDate, { today, locale }: DateContext): string {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatCalendarDate(date, locale, isCurrentYear ? 'short' : 'medium');
+  return formatLocalizedDate(date, locale, isCurrentYear ? 'short' : 'medium');
 }
 
 export function formatTime(instant: Date, locale: string): string {
@@ -50,7 +45,7 @@ export function formatTime(instant: Date, locale: string): string {
 /** Formats an ISO instant for the middle of a sentence: "today, 09:12", "14 Feb, 09:00". */
 export function formatInstant(isoInstant: string, context: DateContext): string {
   const instant = new Date(isoInstant);
-  const date = toCalendarDate(instant);
+  const date = getLocalDate(instant);
   const dayText =
     RELATIVE_DAY_NAMES[countDaysBetween(context.today, date)] ?? formatCompactDate(date, context);
   return `${dayText}, ${formatTime(instant, context.locale)}`;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addCalendarDays } from './calendarDate';
-import { formatCalendarDate } from './formatDate';
+import { formatLocalizedDate } from './formatDate';
 import { parseLocalizedDate } from './parseLocalizedDate';
 
 it.each([
@@ -71,7 +71,7 @@ it('reads a displayed date back, also after the locale changes', () => {
     fc.property(fc.nat(109_000), locales, locales, (dayCount, displayLocale, inputLocale) => {
       const date = addCalendarDays('1900-01-01', dayCount);
 
-      const result = parseLocalizedDate(formatCalendarDate(date, displayLocale), inputLocale);
+      const result = parseLocalizedDate(formatLocalizedDate(date, displayLocale), inputLocale);
 
       expect(result).toEqual({ ok: true, value: date });
     }),

@@ -1,7 +1,7 @@
 import type { CardSummary, Field } from '../cards/card';
-import { countDaysBetween, toCalendarDate } from '../dates/calendarDate';
+import { countDaysBetween, getLocalDate } from '../dates/calendarDate';
 import {
-  formatCalendarDate,
+  formatLocalizedDate,
   formatCompactDate,
   formatInstant,
   formatTime,
@@ -30,12 +30,12 @@ export function findDateField(
 /** For the middle of a sentence: "tomorrow, 09:00", "Fri 15 Jan, 09:00", "14 Feb, 09:00". */
 export function formatFireTime(fireAt: string, context: DateContext): string {
   const instant = new Date(fireAt);
-  const fireDate = toCalendarDate(instant);
+  const fireDate = getLocalDate(instant);
   const dayCount = countDaysBetween(context.today, fireDate);
   if (dayCount <= 1 || dayCount > THIS_WEEK_DAYS) {
     return formatInstant(fireAt, context);
   }
-  return `${formatCalendarDate(fireDate, context.locale, 'weekdayShort')}, ${formatTime(instant, context.locale)}`;
+  return `${formatLocalizedDate(fireDate, context.locale, 'weekdayShort')}, ${formatTime(instant, context.locale)}`;
 }
 
 /** "every 3 months", "every year", "14 days before", "once" */

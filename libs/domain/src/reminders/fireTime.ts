@@ -1,7 +1,7 @@
 import {
   addCalendarDays,
   calendarDateSchema,
-  toCalendarDate,
+  getLocalDate,
   toLocalInstant,
   type CalendarDate,
 } from '../dates/calendarDate';
@@ -38,7 +38,7 @@ export function computeFireTime({
   if (isFireTimeAhead(fireDate, now)) {
     return { fireAt: toFireAt(fireDate), isLate: false };
   }
-  const today = toCalendarDate(now);
+  const today = getLocalDate(now);
   const lateFireDate = isFireTimeAhead(today, now) ? today : addCalendarDays(today, 1);
   return { fireAt: toFireAt(lateFireDate), isLate: true };
 }

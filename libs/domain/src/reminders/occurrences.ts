@@ -2,7 +2,7 @@ import {
   addCalendarDays,
   addCalendarMonths,
   MAX_CALENDAR_DATE,
-  toCalendarDate,
+  getLocalDate,
   type CalendarDate,
 } from '../dates/calendarDate';
 import { toFireAt } from './fireTime';
@@ -34,7 +34,7 @@ export function buildNotificationId(reminderId: string, fireDate: CalendarDate):
 
 /** An imported reminder can lack the optional dates; they then follow from `fireAt`. */
 export function getCurrentOccurrence(reminder: Reminder): Occurrence {
-  const fireDate = reminder.fireDate ?? toCalendarDate(new Date(reminder.fireAt));
+  const fireDate = reminder.fireDate ?? getLocalDate(new Date(reminder.fireAt));
   const dueDate =
     reminder.dueDate ?? reminder.anchorDate ?? addCalendarDays(fireDate, reminder.leadDays);
   return { dueDate, fireDate, fireAt: reminder.fireAt };

@@ -1,5 +1,5 @@
 import type { CardSummary } from '../cards/card';
-import { addCalendarMonths, toCalendarDate } from '../dates/calendarDate';
+import { addCalendarMonths, getLocalDate } from '../dates/calendarDate';
 import { compareStrings } from '../text/compareStrings';
 import { compareFireTimes } from './groupReminders';
 import {
@@ -70,10 +70,7 @@ function listNextCandidates(reminders: readonly Reminder[], context: ScheduleCon
 
 /** Lists one more repeat of each reminder than can fit, so that an overflow is detected. */
 function listRepeatCandidates(nextCandidates: Candidate[], context: ScheduleContext): Candidate[] {
-  const horizonDate = addCalendarMonths(
-    toCalendarDate(new Date(context.now)),
-    REPEAT_HORIZON_MONTHS,
-  );
+  const horizonDate = addCalendarMonths(getLocalDate(new Date(context.now)), REPEAT_HORIZON_MONTHS);
   const freeSlotCount = Math.max(0, MAX_PENDING_NOTIFICATIONS - nextCandidates.length);
   const candidates = nextCandidates
     .slice(0, MAX_PENDING_NOTIFICATIONS)

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CardSummary } from '../cards/card';
-import { formatCalendarDate, type DateContext } from '../dates/formatDate';
+import { formatLocalizedDate, type DateContext } from '../dates/formatDate';
 import { parseLocalizedDate } from '../dates/parseLocalizedDate';
 import type { ParseResult } from '../parseResult';
 import { normalizeDigits } from '../text/normalizeDigits';
@@ -72,7 +72,7 @@ export function toReminderFormValues(rule: ReminderRule, locale: string): Remind
   return {
     fieldKey: rule.fieldKey ?? OWN_DATE_KEY,
     leadDaysText: String(rule.leadDays),
-    dateText: rule.fieldKey === undefined ? formatCalendarDate(rule.anchorDate, locale) : '',
+    dateText: rule.fieldKey === undefined ? formatLocalizedDate(rule.anchorDate, locale) : '',
     repeat: rule.repeat,
     intervalText: String(rule.repeatInterval),
   };

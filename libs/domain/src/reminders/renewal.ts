@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CardSummary, Field } from '../cards/card';
 import { parseFieldInput } from '../cards/fields';
 import { addCalendarMonths, type CalendarDate } from '../dates/calendarDate';
-import { formatCalendarDate } from '../dates/formatDate';
+import { formatLocalizedDate } from '../dates/formatDate';
 import { parseLocalizedDate } from '../dates/parseLocalizedDate';
 import type { ParseResult } from '../parseResult';
 import { findTemplate } from '../templates';
@@ -90,7 +90,7 @@ export function suggestRenewalDate(
 function parseRenewalDate(text: string, field: Field | undefined, locale: string): ParseResult {
   const result = parseLocalizedDate(text, locale);
   return result.ok && field && result.value <= field.value
-    ? { ok: false, reason: `Choose a date after ${formatCalendarDate(field.value, locale)}` }
+    ? { ok: false, reason: `Choose a date after ${formatLocalizedDate(field.value, locale)}` }
     : result;
 }
 

@@ -1,7 +1,7 @@
 import {
   addCalendarDays,
   MAX_CALENDAR_DATE,
-  toCalendarDate,
+  getLocalDate,
   type CalendarDate,
 } from '../dates/calendarDate';
 import { isFireTimeAhead } from './fireTime';
@@ -31,7 +31,7 @@ const SNOOZE_PRESETS = [
 /** A snooze only postpones, so it counts from the fire date while that is still ahead. */
 function getSnoozeStartDate(reminder: Reminder, now: Date): CalendarDate {
   const { fireDate } = getCurrentOccurrence(reminder);
-  const today = toCalendarDate(now);
+  const today = getLocalDate(now);
   return fireDate > today ? fireDate : today;
 }
 
@@ -80,7 +80,7 @@ export function listSnoozeOptions(reminder: Reminder, now: Date): SnoozeOption[]
   }
   const startDate = getSnoozeStartDate(reminder, now);
   const options = SNOOZE_PRESETS.map((preset) => ({
-    label: startDate === toCalendarDate(now) ? preset.labelFromToday : preset.labelFromFireDate,
+    label: startDate === getLocalDate(now) ? preset.labelFromToday : preset.labelFromFireDate,
     date: addCalendarDays(startDate, preset.dayCount),
   })).filter(({ date }) => date <= range.maximumDate);
   const isKeyDateMissing =

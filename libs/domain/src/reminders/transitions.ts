@@ -1,4 +1,4 @@
-import { addCalendarDays, toCalendarDate, type CalendarDate } from '../dates/calendarDate';
+import { addCalendarDays, getLocalDate, type CalendarDate } from '../dates/calendarDate';
 import { computeFireTime, toFireAt } from './fireTime';
 import {
   alignFireAt,
@@ -33,10 +33,10 @@ export function computeFirstOccurrence(
   rule: ReminderRule,
   now: Date,
 ): Occurrence & { isLate: boolean } {
-  const yesterday = addCalendarDays(toCalendarDate(now), -1);
+  const yesterday = addCalendarDays(getLocalDate(now), -1);
   const dueDate = findRepeatDateAfter(rule, yesterday) ?? rule.anchorDate;
   const { fireAt, isLate } = computeFireTime({ keyDate: dueDate, leadDays: rule.leadDays, now });
-  return { dueDate, fireDate: toCalendarDate(new Date(fireAt)), fireAt, isLate };
+  return { dueDate, fireDate: getLocalDate(new Date(fireAt)), fireAt, isLate };
 }
 
 export function createReminder(

@@ -1,5 +1,5 @@
 import type { Card, Field } from '../cards/card';
-import { formatCalendarDate } from '../dates/formatDate';
+import { formatLocalizedDate } from '../dates/formatDate';
 import { listIndexTerms } from './searchTerms';
 
 /** The index outlives a change of region, so it spells dates in one fixed locale. */
@@ -19,7 +19,7 @@ export function listValueSpellings({ type, value, currency }: Field): string[] {
     return [];
   }
   if (type === 'date') {
-    return [formatCalendarDate(value, INDEX_LOCALE, 'long'), value];
+    return [formatLocalizedDate(value, INDEX_LOCALE, 'long'), value];
   }
   return type === 'money' && currency !== undefined ? [`${value} ${currency}`] : [value];
 }

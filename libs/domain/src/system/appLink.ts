@@ -2,7 +2,7 @@ import { findTemplate, type CardTemplate } from '../templates';
 
 const TAB_NAMES = ['Vault', 'Search', 'Reminders', 'Settings'] as const;
 
-export type TabName = (typeof TAB_NAMES)[number];
+export type MainTabName = (typeof TAB_NAMES)[number];
 
 export interface NewCardLink {
   type: 'newCard';
@@ -11,7 +11,8 @@ export interface NewCardLink {
   parameters: ReadonlyMap<string, string>;
 }
 
-type AppLink = { type: 'tab'; tabName: TabName } | { type: 'card'; cardId: string } | NewCardLink;
+type AppLink =
+  { type: 'tab'; tabName: MainTabName } | { type: 'card'; cardId: string } | NewCardLink;
 
 /** Captures the host, path segment and query of "holdall://new/warranty?title=Kettle". */
 const APP_URL = /^holdall:\/\/(\w+)(?:\/([\w-]+))?\/?(?:\?([^#]*))?(?:#.*)?$/i;

@@ -1,7 +1,7 @@
 import type { Field } from '../cards/card';
 import { createTemplateDraft, type CardDraft } from '../cards/cardDraft';
 import { isSensitiveByDefault } from '../cards/sensitivity';
-import { formatCalendarDate, type DateContext } from '../dates/formatDate';
+import { formatLocalizedDate, type DateContext } from '../dates/formatDate';
 import { parseLocalizedDate } from '../dates/parseLocalizedDate';
 import { PURCHASE_DATE, WARRANTY_END_DATE } from '../templates/commonFields';
 import type { NewCardLink } from './appLink';
@@ -19,7 +19,7 @@ function resolveWarrantyLength(
   if (lengthText === undefined) {
     return parameters;
   }
-  const purchaseText = parameters.get(PURCHASE_DATE.key) ?? formatCalendarDate(today, locale);
+  const purchaseText = parameters.get(PURCHASE_DATE.key) ?? formatLocalizedDate(today, locale);
   const purchaseDate = parseLocalizedDate(purchaseText, locale);
   const endDate = purchaseDate.ok ? findWarrantyEndDate(purchaseDate.value, lengthText) : undefined;
   const values = new Map(parameters).set(PURCHASE_DATE.key, purchaseText);
@@ -29,7 +29,7 @@ function resolveWarrantyLength(
       `Warranty length: ${lengthText}\n${values.get('notes') ?? ''}`.trim(),
     );
   }
-  return values.set(WARRANTY_END_DATE.key, formatCalendarDate(endDate, locale));
+  return values.set(WARRANTY_END_DATE.key, formatLocalizedDate(endDate, locale));
 }
 
 /** Fills a template from the parameters `title`, `notes`, `length` and its own field keys. */

@@ -1,4 +1,4 @@
-import { toCalendarDate, toLocalInstant } from '@holdall/domain';
+import { getLocalDate, toLocalInstant } from '@holdall/domain';
 import type { DatePicker, DatePickerProps } from '@holdall/services';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
@@ -15,7 +15,7 @@ function InlineDatePicker(props: DatePickerProps): ReactElement {
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
       style={styles.calendar}
-      onValueChange={(_event, instant) => props.onChange(toCalendarDate(instant))}
+      onValueChange={(_event, instant) => props.onChange(getLocalDate(instant))}
     />
   );
 }
@@ -27,7 +27,7 @@ function DialogDatePicker(props: DatePickerProps): null {
       value: toLocalInstant(props.date),
       minimumDate: toLocalInstant(props.minimumDate),
       maximumDate: toLocalInstant(props.maximumDate),
-      onValueChange: (_event, instant) => props.onChange(toCalendarDate(instant)),
+      onValueChange: (_event, instant) => props.onChange(getLocalDate(instant)),
       onDismiss: props.onDismiss,
       // The dialog cannot open without an Activity. Its owner must unmount it to open it again.
       onError: props.onDismiss,

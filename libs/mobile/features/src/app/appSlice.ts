@@ -1,9 +1,9 @@
-import { toCalendarDate, type CalendarDate, type DateContext } from '@holdall/domain';
+import { getLocalDate, type CalendarDate, type DateContext } from '@holdall/domain';
 import type { LifecycleState } from '@holdall/services';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { replaceVault } from './actions';
 
-export type VaultStatus = 'loading' | 'ready' | 'newerSchema' | 'diskFull' | 'openFailed';
+export type VaultLoadState = 'loading' | 'ready' | 'newerSchema' | 'diskFull' | 'openFailed';
 
 interface DeviceContext {
   /** An ISO instant, refreshed every minute and on foreground. Thunks read the clock instead. */
@@ -15,7 +15,7 @@ interface DeviceContext {
 }
 
 interface AppState extends DeviceContext {
-  vaultStatus: VaultStatus;
+  vaultLoadState: VaultLoadState;
   lifecycleState: LifecycleState;
   /** The number of open system screens that the app started: pickers, prompts, share sheets. */
   systemInteractionCount: number;
@@ -25,10 +25,10 @@ const EPOCH = new Date(0);
 
 const initialState: AppState = {
   now: EPOCH.toISOString(),
-  today: toCalendarDate(EPOCH),
+  today: getLocalDate(EPOCH),
   locale: 'en-US',
   currency: 'USD',
-  vaultStatus: 'loading',
+  vaultLoadState: 'loading',
   lifecycleState: 'active',
   systemInteractionCount: 0,
 };
@@ -41,8 +41,8 @@ export const appSlice = createSlice({
       ...state,
       ...action.payload,
     }),
-    setVaultStatus(state, action: PayloadAction<VaultStatus>) {
-      state.vaultStatus = action.payload;
+    setVaultLoadState(state, action: PayloadAction<VaultLoadState>) {
+      state.vaultLoadState = action.payload;
     },
     setLifecycleState(state, action: PayloadAction<LifecycleState>) {
       state.lifecycleState = action.payload;
@@ -56,14 +56,14 @@ export const appSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(replaceVault, (state) => {
-      state.vaultStatus = 'ready';
+      state.vaultLoadState = 'ready';
     }),
   selectors: {
     selectNow: (state) => state.now,
     selectToday: (state) => state.today,
     selectLocale: (state) => state.locale,
     selectDefaultCurrency: (state) => state.currency,
-    selectVaultStatus: (state) => state.vaultStatus,
+    selectVaultLoadState: (state) => state.vaultLoadState,
     selectLifecycleState: (state) => state.lifecycleState,
     selectIsSystemInteractionOpen: (state) => state.systemInteractionCount > 0,
   },
@@ -71,7 +71,7 @@ export const appSlice = createSlice({
 
 export const {
   setDeviceContext,
-  setVaultStatus,
+  setVaultLoadState,
   setLifecycleState,
   beginSystemInteraction,
   endSystemInteraction,
@@ -82,7 +82,7 @@ export const {
   selectToday,
   selectLocale,
   selectDefaultCurrency,
-  selectVaultStatus,
+  selectVaultLoadState,
   selectLifecycleState,
   selectIsSystemInteractionOpen,
 } = appSlice.selectors;

@@ -2,7 +2,7 @@ import { classifyError } from '@holdall/domain';
 import { NewerSchemaError } from '@holdall/storage';
 import type { AppThunk } from '../store/types';
 import { completeLaunch, replaceVault, reportFailure } from './actions';
-import { setVaultStatus, type VaultStatus } from './appSlice';
+import { setVaultLoadState, type VaultLoadState } from './appSlice';
 import { refreshDeviceContext } from './lifecycle';
 import { deleteTemporaryFiles } from './temporaryFiles';
 import { readVaultSnapshot } from './vaultSnapshot';
@@ -15,7 +15,7 @@ export function loadVault(): AppThunk {
   };
 }
 
-function getFailureStatus(error: unknown): VaultStatus {
+function getFailureStatus(error: unknown): VaultLoadState {
   if (error instanceof NewerSchemaError) {
     return 'newerSchema';
   }
@@ -33,7 +33,7 @@ export function launchApp(): AppThunk {
       dispatch(completeLaunch());
     } catch (error) {
       dispatch(reportFailure('loadVault', error));
-      dispatch(setVaultStatus(getFailureStatus(error)));
+      dispatch(setVaultLoadState(getFailureStatus(error)));
     }
   };
 }

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '@holdall/domain';
+import { getLocalDate } from '@holdall/domain';
 import type { AppThunk, FeatureContext, SyncThunk } from '../store/types';
 import { enterForeground } from './actions';
 import {
@@ -14,7 +14,7 @@ export function refreshDeviceContext(): SyncThunk {
     dispatch(
       setDeviceContext({
         now: now.toISOString(),
-        today: toCalendarDate(now),
+        today: getLocalDate(now),
         locale: region.getLocale(),
         currency: region.getCurrency(),
       }),

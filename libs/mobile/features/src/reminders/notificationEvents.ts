@@ -2,10 +2,10 @@ import {
   addCalendarDays,
   getCurrentNotificationId,
   refreshReminder,
-  toCalendarDate,
+  getLocalDate,
 } from '@holdall/domain';
 import type { NotificationEvent } from '@holdall/services';
-import { selectVaultStatus } from '../app/appSlice';
+import { selectVaultLoadState } from '../app/appSlice';
 import { loadVault } from '../app/launch';
 import { refreshDeviceContext } from '../app/lifecycle';
 import type { AppThunk } from '../store/types';
@@ -26,7 +26,7 @@ export function handleNotificationEvent({
       dispatch(setPendingNotificationTap({ cardId: target?.cardId }));
       return;
     }
-    if (selectVaultStatus(getState()) !== 'ready') {
+    if (selectVaultLoadState(getState()) !== 'ready') {
       await dispatch(loadVault());
     }
     const storedReminder = selectActiveReminderById(getState(), target?.reminderId);
@@ -39,7 +39,7 @@ export function handleNotificationEvent({
     if (type === 'done' && isCurrentOccurrence) {
       await dispatch(completeReminder(reminder.id));
     } else if (type === 'snooze' && (isCurrentOccurrence || reminder.state === 'fired')) {
-      const tomorrow = addCalendarDays(toCalendarDate(dependencies.clock.getNow()), 1);
+      const tomorrow = addCalendarDays(getLocalDate(dependencies.clock.getNow()), 1);
       await dispatch(snoozeReminder(reminder.id, tomorrow));
     }
   };

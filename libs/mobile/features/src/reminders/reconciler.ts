@@ -2,7 +2,7 @@ import { listFiredNotificationIds, planNotifications, refreshReminder } from '@h
 import { createCoalescedTask, createTaskQueue } from '@holdall/storage';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { enterForeground, reportFailure, resetInstallation } from '../app/actions';
-import { selectLocale, selectVaultStatus } from '../app/appSlice';
+import { selectLocale, selectVaultLoadState } from '../app/appSlice';
 import { selectAllCards } from '../cards/cardSelectors';
 import type { AppThunk, FeatureContext, RootState } from '../store/types';
 import { setHasSchedulingFailed, setNotificationPermission } from './notificationsSlice';
@@ -67,7 +67,7 @@ export function startReconciler({
 
   async function runReconciliation(): Promise<void> {
     // A store without its vault has no reminders, and would cancel every notification.
-    if (selectVaultStatus(getState()) !== 'ready') {
+    if (selectVaultLoadState(getState()) !== 'ready') {
       return;
     }
     try {

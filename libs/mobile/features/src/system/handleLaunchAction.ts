@@ -2,7 +2,7 @@ import {
   buildCardFormSchema,
   buildRequestedDraft,
   parseAppLink,
-  toCalendarDate,
+  getLocalDate,
   type CardDraft,
   type IncomingFile,
   type LaunchAction,
@@ -58,7 +58,7 @@ function handleUrl(actionId: string, action: UrlAction): AppThunk<LaunchResult |
       return undefined;
     }
     const draft = buildRequestedDraft(actionId, link, {
-      today: toCalendarDate(new Date(action.queuedAt)),
+      today: getLocalDate(new Date(action.queuedAt)),
       locale: selectLocale(state),
       currency: selectDefaultCurrency(state),
     });

@@ -1,10 +1,10 @@
-import type { CardDraft, IncomingFile, TabName } from '@holdall/domain';
+import type { CardDraft, IncomingFile, MainTabName } from '@holdall/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { completeLaunch, replaceVault, resetInstallation } from '../app/actions';
 
 /** What the interface shows for a handled launch action. */
 export type LaunchResult =
-  | { type: 'tab'; tabName: TabName }
+  | { type: 'tab'; tabName: MainTabName }
   | { type: 'card'; cardId: string }
   | { type: 'editor'; draft: CardDraft }
   | { type: 'files'; files: IncomingFile[] }

@@ -1,7 +1,7 @@
 import {
-  formatCalendarDate,
+  formatLocalizedDate,
   formatInstant,
-  toCalendarDate,
+  getLocalDate,
   type CardSummary,
 } from '@holdall/domain';
 import { selectDateContext, useAppSelector } from '@holdall/features';
@@ -11,8 +11,8 @@ import { StyleSheet } from 'react-native';
 
 export function CardTimestamps({ card }: { card: CardSummary }): ReactElement {
   const dateContext = useAppSelector(selectDateContext);
-  const createdText = formatCalendarDate(
-    toCalendarDate(new Date(card.createdAt)),
+  const createdText = formatLocalizedDate(
+    getLocalDate(new Date(card.createdAt)),
     dateContext.locale,
   );
   return (

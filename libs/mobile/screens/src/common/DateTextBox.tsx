@@ -1,4 +1,4 @@
-import { formatCalendarDate, parseLocalizedDate } from '@holdall/domain';
+import { formatLocalizedDate, parseLocalizedDate } from '@holdall/domain';
 import { selectDateContext, useAppSelector } from '@holdall/features';
 import { IconAction, TextBox, type TextBoxProps } from '@holdall/ui';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -37,7 +37,7 @@ export function DateTextBox(props: DateTextBoxProps): ReactElement {
           initialDate={parsedDate.ok ? parsedDate.value : today}
           onConfirm={(date) => {
             setIsPickerOpen(false);
-            props.onChangeText(formatCalendarDate(date, locale));
+            props.onChangeText(formatLocalizedDate(date, locale));
           }}
           onDismiss={() => setIsPickerOpen(false)}
         />

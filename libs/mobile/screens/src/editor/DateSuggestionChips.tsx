@@ -1,4 +1,4 @@
-import { formatCalendarDate, listDateSuggestions, type Field } from '@holdall/domain';
+import { formatLocalizedDate, listDateSuggestions, type Field } from '@holdall/domain';
 import { selectDateContext, useAppSelector } from '@holdall/features';
 import { ChipGroup, FilterChip } from '@holdall/ui';
 import type { ReactElement } from 'react';
@@ -26,7 +26,7 @@ export function DateSuggestionChips({
           key={label}
           label={label}
           accessibleLabel={`${field.label}: ${label}`}
-          onPress={() => onChangeText(formatCalendarDate(date, dateContext.locale))}
+          onPress={() => onChangeText(formatLocalizedDate(date, dateContext.locale))}
         />
       ))}
     </ChipGroup>

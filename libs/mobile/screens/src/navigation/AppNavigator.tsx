@@ -65,7 +65,7 @@ const RootStack = createNativeStackNavigator({
   },
 });
 
-export type RootStackParamList = StaticParamList<typeof RootStack>;
+export type AppRouteParams = StaticParamList<typeof RootStack>;
 
 const Navigation = createStaticNavigation(RootStack);
 

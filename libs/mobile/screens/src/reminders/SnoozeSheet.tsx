@@ -1,5 +1,5 @@
 import {
-  formatCalendarDate,
+  formatLocalizedDate,
   formatCompactDate,
   listSnoozeOptions,
   type CalendarDate,
@@ -67,7 +67,7 @@ export function SnoozeSheet({ reminder, range, onClose }: SnoozeSheetProps): Rea
             title={label}
             badge={
               <AppText variant="small" color="secondaryText">
-                {formatCalendarDate(date, dateContext.locale, 'weekdayShort')}
+                {formatLocalizedDate(date, dateContext.locale, 'weekdayShort')}
               </AppText>
             }
             onPress={() => confirmDate(date)}

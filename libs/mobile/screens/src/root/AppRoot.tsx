@@ -2,7 +2,7 @@ import {
   launchApp,
   reportFailure,
   selectSettings,
-  selectVaultStatus,
+  selectVaultLoadState,
   useAppDispatch,
   useAppSelector,
 } from '@holdall/features';
@@ -11,7 +11,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
 import { AppNavigator } from '../navigation/AppNavigator';
-import { AppLockGate } from '../privacy/AppLockGate';
+import { LockBoundary } from '../privacy/LockBoundary';
 import { LaunchScreen } from './LaunchScreen';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -23,12 +23,12 @@ function useSelectedColorScheme(): ColorScheme {
 
 function VaultGate(): ReactElement {
   const dispatch = useAppDispatch();
-  const vaultStatus = useAppSelector(selectVaultStatus);
-  if (vaultStatus === 'loading') {
+  const vaultLoadState = useAppSelector(selectVaultLoadState);
+  if (vaultLoadState === 'loading') {
     return <LaunchScreen />;
   }
-  if (vaultStatus !== 'ready') {
-    return <RecoveryScreen failure={vaultStatus} onRetry={() => dispatch(launchApp())} />;
+  if (vaultLoadState !== 'ready') {
+    return <RecoveryScreen failure={vaultLoadState} onRetry={() => dispatch(launchApp())} />;
   }
   return (
     <SnackbarHost>
@@ -47,7 +47,7 @@ export function AppRoot(): ReactElement {
   return (
     <AppThemeProvider colorScheme={colorScheme}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <AppLockGate>
+      <LockBoundary>
         <ErrorBoundary
           fallbackRender={({ resetErrorBoundary }) => (
             <RecoveryScreen failure="renderError" onRetry={resetErrorBoundary} />
@@ -56,7 +56,7 @@ export function AppRoot(): ReactElement {
         >
           <VaultGate />
         </ErrorBoundary>
-      </AppLockGate>
+      </LockBoundary>
     </AppThemeProvider>
   );
 }

@@ -1,5 +1,5 @@
 import type { SearchFilters } from '@holdall/domain';
-import { ChipScroller, FilterChip } from '@holdall/ui';
+import { ScrollingChipRow, FilterChip } from '@holdall/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { CategoryFilterSheet } from './CategoryFilterSheet';
@@ -24,7 +24,7 @@ export function SearchFilterBar({
 
   return (
     <>
-      <ChipScroller>
+      <ScrollingChipRow>
         <FilterChip
           label={categoryName ?? 'Category'}
           accessibleLabel={`Category: ${categoryName ?? 'All'}`}
@@ -44,7 +44,7 @@ export function SearchFilterBar({
           isSelected={filters.isExpiringSoon}
           onPress={() => onChange({ ...filters, isExpiringSoon: !filters.isExpiringSoon })}
         />
-      </ChipScroller>
+      </ScrollingChipRow>
       {isSheetOpen && (
         <CategoryFilterSheet
           selectedCategoryId={filters.categoryId}

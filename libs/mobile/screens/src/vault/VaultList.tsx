@@ -1,7 +1,7 @@
 import type { CardGroups, CardSummary } from '@holdall/domain';
 import { selectCardGroups, selectUsedCategories, useAppSelector } from '@holdall/features';
 import {
-  ChipScroller,
+  ScrollingChipRow,
   FilterChip,
   GroupedList,
   SPACING,
@@ -49,7 +49,7 @@ export function VaultList(): ReactElement {
           <CompletenessPanel />
           <BackupAttentionBanner />
           <DraftList />
-          <ChipScroller>
+          <ScrollingChipRow>
             <FilterChip
               role="radio"
               label="All"
@@ -65,7 +65,7 @@ export function VaultList(): ReactElement {
                 onPress={() => setSelectedCategoryId(id)}
               />
             ))}
-          </ChipScroller>
+          </ScrollingChipRow>
         </View>
       }
       footer={<View style={styles.footer}>{categoryId === undefined && <SuggestedCards />}</View>}

@@ -49,7 +49,7 @@ export function FilterChip({
 }
 
 /** One line of chips that scrolls through the gutters. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+export function ScrollingChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView

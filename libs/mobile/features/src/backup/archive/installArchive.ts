@@ -10,7 +10,7 @@ import {
 } from '@holdall/domain';
 import type { Repositories } from '@holdall/storage';
 import { reportFailure } from '../../app/actions';
-import { setVaultStatus } from '../../app/appSlice';
+import { setVaultLoadState } from '../../app/appSlice';
 import { loadVault } from '../../app/launch';
 import { resolveLocalPath } from '../../capture/absolutePaths';
 import { deleteScheduledFiles } from '../../capture/deleteFiles';
@@ -97,7 +97,7 @@ function installRecords(installation: Installation): AppThunk {
     await dispatch(applyRestoredSettings());
     await dispatch(loadVault()).catch((error) => {
       dispatch(reportFailure('loadVault', error));
-      dispatch(setVaultStatus('openFailed'));
+      dispatch(setVaultLoadState('openFailed'));
     });
   };
 }

@@ -2,7 +2,7 @@ import {
   computeFirstOccurrence,
   describeLateOccurrence,
   describeReminderRule,
-  formatCalendarDate,
+  formatLocalizedDate,
   formatTime,
   getCurrentOccurrence,
   hasReminderRule,
@@ -51,7 +51,7 @@ export function FireTimePreview({
       <FormSummary
         icon={Bell}
         cardTitle={cardTitle}
-        headline={formatCalendarDate(occurrence.fireDate, dateContext.locale, 'weekdayMedium')}
+        headline={formatLocalizedDate(occurrence.fireDate, dateContext.locale, 'weekdayMedium')}
         detail={`${isAhead ? 'At' : 'Was due at'} ${timeText} · ${describeReminderRule(rule)}`}
       />
       {occurrence.isLate && isAhead && (

@@ -2,7 +2,7 @@ import {
   buildRenewalFormSchema,
   findDateField,
   findRenewableNumberField,
-  formatCalendarDate,
+  formatLocalizedDate,
   parseLocalizedDate,
   suggestRenewalDate,
   type CardSummary,
@@ -37,7 +37,7 @@ function useDateSuggestion(card: CardSummary): (fieldKey: string) => string {
   return (fieldKey) => {
     const field = findDateField(card, fieldKey);
     return field
-      ? formatCalendarDate(suggestRenewalDate(card, field, reminders, today), locale)
+      ? formatLocalizedDate(suggestRenewalDate(card, field, reminders, today), locale)
       : '';
   };
 }
@@ -53,7 +53,7 @@ function RenewalPreview({ cardTitle }: { cardTitle: string }): ReactElement {
       icon={RefreshCw}
       cardTitle={cardTitle}
       headline={
-        date.ok ? formatCalendarDate(date.value, locale, 'weekdayMedium') : 'Choose the new date'
+        date.ok ? formatLocalizedDate(date.value, locale, 'weekdayMedium') : 'Choose the new date'
       }
       detail="Reminders move with the date"
     />

@@ -10,7 +10,7 @@ import { LaunchScreen } from '../root/LaunchScreen';
 import { LockScreen } from './LockScreen';
 
 /** Hides `children` while the app is locked. They stay mounted, so an open draft or sheet is kept. */
-export function AppLockGate({ children }: { children: ReactNode }): ReactElement {
+export function LockBoundary({ children }: { children: ReactNode }): ReactElement {
   const isLocked = useAppSelector(selectIsAppLocked);
   // The timeout is evaluated on return. Without this, content would show until that render.
   const isLockPending = useAppSelector(
