@@ -55,11 +55,16 @@ test('dragging an attachment reorders it', async ({ page }) => {
   const restingWidth = (await receipt.boundingBox())!.width;
   const target = await getCenter(page.getByRole('button', { name: 'note.jpg', exact: true }));
 
-  await page.mouse.down();
-  // A held tile grows once it can be dragged.
-  await expect
-    .poll(async () => (await receipt.boundingBox())!.width)
-    .toBeGreaterThan(restingWidth * 1.09);
+  // A held tile grows once it can be dragged. The grid ignores a hold until it has been measured.
+  await expect(async () => {
+    await page.mouse.move(0, 0);
+    await page.mouse.up();
+    await receipt.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await receipt.boundingBox())!.width, { timeout: 3_000 })
+      .toBeGreaterThan(restingWidth * 1.09);
+  }).toPass({ timeout: 15_000 });
   await page.mouse.move(...target, { steps: 20 });
   await page.mouse.up();
 
